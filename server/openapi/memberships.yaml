@@ -58,7 +58,7 @@ paths:
   myCityFeed:
     get:
       operationId: listCityFeed
-      summary: Lists new open jobs in the followed cities.
+      summary: Lists the open jobs of the last 7 days in the followed cities. Needs `cityAlerts`.
       parameters:
         - $ref: "common.yaml#/parameters/Cursor"
         - $ref: "common.yaml#/parameters/Limit"
@@ -74,10 +74,12 @@ schemas:
   Entitlement:
     type: object
     additionalProperties: false
-    required: [active, expiresAt]
+    description: "`expiresAt` and `source` describe the period that ends last, expired or not."
+    required: [active, expiresAt, source]
     properties:
       active: { type: boolean }
       expiresAt: { $ref: "common.yaml#/schemas/NullableTimestamp" }
+      source: { type: string, nullable: true, enum: [ios, android, operator, null] }
   Entitlements:
     type: object
     additionalProperties: false
@@ -92,7 +94,11 @@ schemas:
     required: [platform, receipt]
     properties:
       platform: { $ref: "common.yaml#/schemas/Platform" }
-      receipt: { type: string, minLength: 1, maxLength: 20000 }
+      receipt:
+        type: string
+        minLength: 1
+        maxLength: 20000
+        description: An App Store signed transaction or a Google Play purchase token.
   AppStoreNotificationInput:
     type: object
     required: [signedPayload]
@@ -101,6 +107,7 @@ schemas:
   CityFollow:
     type: object
     additionalProperties: false
+    description: An empty or absent `districts` or `types` matches every value.
     required: [city]
     properties:
       city: { $ref: "common.yaml#/schemas/City" }
@@ -112,4 +119,6 @@ schemas:
     required: [cities, alertsEnabled]
     properties:
       cities: { type: array, maxItems: 81, items: { $ref: "#/schemas/CityFollow" } }
-      alertsEnabled: { type: boolean }
+      alertsEnabled:
+        type: boolean
+        description: True until the user turns it off. A push also needs `cityAlerts`.
