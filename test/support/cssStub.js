@@ -1,0 +1,2 @@
+// Replaces stylesheet imports, which only Metro can compile.
+module.exports = {};

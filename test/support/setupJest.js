@@ -1,0 +1,28 @@
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// FlashList renders only the rows that fit its measured size, and Jest has no layout engine.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const listLayout = { x: 0, y: 0, width: 400, height: 2500 };
+
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 100 }),
+  };
+});
