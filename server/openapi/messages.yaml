@@ -88,7 +88,18 @@ schemas:
   Thread:
     type: object
     additionalProperties: false
-    required: [id, memberIds, counterpart, jobId, venueName, lastAt, unreadCount, counterpartReadSequence, isReadOnly]
+    required:
+      [
+        id,
+        memberIds,
+        counterpart,
+        jobId,
+        venueName,
+        lastAt,
+        unreadCount,
+        counterpartReadSequence,
+        isReadOnly,
+      ]
     properties:
       id: { $ref: "common.yaml#/schemas/Id" }
       memberIds: { type: array, items: { $ref: "common.yaml#/schemas/Id" } }
@@ -108,13 +119,31 @@ schemas:
     properties:
       items: { type: array, items: { $ref: "#/schemas/Thread" } }
       nextCursor: { $ref: "common.yaml#/schemas/NextCursor" }
+  ClientMessageId: { type: string, minLength: 1, maxLength: 64 }
+  MessageText: { type: string, minLength: 1, maxLength: 1000, pattern: "\\S" }
   MessageInput:
     type: object
     additionalProperties: false
     required: [clientMessageId, text]
     properties:
-      clientMessageId: { type: string, minLength: 1, maxLength: 64 }
-      text: { type: string, minLength: 1, maxLength: 1000, pattern: "\\S" }
+      clientMessageId: { $ref: "#/schemas/ClientMessageId" }
+      text: { $ref: "#/schemas/MessageText" }
+  MessageSendPayload:
+    type: object
+    description: The payload of the socket event `message:send`.
+    additionalProperties: false
+    required: [threadId, clientMessageId, text]
+    properties:
+      threadId: { $ref: "common.yaml#/schemas/Id" }
+      clientMessageId: { $ref: "#/schemas/ClientMessageId" }
+      text: { $ref: "#/schemas/MessageText" }
+  ThreadRoomPayload:
+    type: object
+    description: The payload of the socket events `thread:join` and `thread:leave`.
+    additionalProperties: false
+    required: [threadId]
+    properties:
+      threadId: { $ref: "common.yaml#/schemas/Id" }
   Message:
     type: object
     additionalProperties: false

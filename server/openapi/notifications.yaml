@@ -26,7 +26,7 @@ paths:
   myUnreadCounts:
     get:
       operationId: getUnreadCounts
-      summary: Returns the counts for the badges.
+      summary: Returns the counts for the badges, each capped at 100.
       responses:
         "200":
           description: OK
@@ -47,7 +47,30 @@ paths:
 schemas:
   NotificationType:
     type: string
-    enum: [application_received, job_assigned, application_rejected, job_changed, job_cancelled, job_acknowledged, assignee_arrived, job_unassigned, job_reopened, job_marked_done, completion_rejected, auto_completion_due, job_completed, review_received, job_reminder, job_still_open, acknowledgement_missing, case_details_changed, attachment_added, fee_paid, fee_received]
+    enum:
+      [
+        application_received,
+        job_assigned,
+        application_rejected,
+        job_changed,
+        job_cancelled,
+        job_acknowledged,
+        assignee_arrived,
+        job_unassigned,
+        job_reopened,
+        job_marked_done,
+        completion_rejected,
+        auto_completion_due,
+        job_completed,
+        review_received,
+        job_reminder,
+        job_still_open,
+        acknowledgement_missing,
+        case_details_changed,
+        attachment_added,
+        fee_paid,
+        fee_received,
+      ]
   Notification:
     type: object
     additionalProperties: false
