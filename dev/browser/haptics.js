@@ -1,0 +1,4 @@
+export const haptics = {
+  playImpact() {},
+  playSelection() {},
+};

@@ -1,0 +1,89 @@
+import { Children } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import AppText from "@/components/common/AppText";
+import IconButton from "@/components/common/IconButton";
+import NavigationBarSurface from "@/components/common/NavigationBarSurface";
+import OfflineBar from "@/components/common/OfflineBar";
+
+function NavigationButton({ onBack, onClose }) {
+  const { t } = useTranslation();
+
+  if (onBack)
+    return <IconButton icon="chevron-back" label={t("common.actions.back")} onPress={onBack} />;
+  if (onClose)
+    return <IconButton icon="close" label={t("common.actions.close")} onPress={onClose} />;
+  return null;
+}
+
+function LargeTitleRow({ title, titleContent, navigationButton, actions }) {
+  return (
+    <View className="min-h-[60px] flex-row flex-wrap items-center gap-2 px-4 pb-3 pt-1">
+      {navigationButton}
+      {titleContent ? (
+        <View className="flex-1">{titleContent}</View>
+      ) : (
+        <AppText variant="display" role="heading" className="shrink grow">
+          {title}
+        </AppText>
+      )}
+      {actions}
+    </View>
+  );
+}
+
+function CompactTitleRow({ title, titleContent, navigationButton, actions }) {
+  // Side slots of equal width keep a plain title centred.
+  const sideClassName = titleContent ? "" : "grow basis-[88px]";
+
+  return (
+    <View className="min-h-[52px] flex-row items-center px-1.5">
+      <View className={`min-w-11 shrink flex-row ${sideClassName}`}>{navigationButton}</View>
+      {titleContent ? <View className="flex-1 py-1.5">{titleContent}</View> : null}
+      {!titleContent && title ? (
+        <AppText variant="heading" role="heading" numberOfLines={2} className="shrink text-center">
+          {title}
+        </AppText>
+      ) : null}
+      <View
+        className={`min-w-11 flex-row items-center justify-end ${actions ? "" : "shrink"} ${sideClassName}`}
+      >
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+/** The dark bar at the top of a screen. `children` is hero content under the title. */
+export default function AppBar({
+  variant = "compact",
+  title,
+  titleContent,
+  onBack,
+  onClose,
+  actions,
+  offlineMessage,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const TitleRow = variant === "large" ? LargeTitleRow : CompactTitleRow;
+  const hasHeroContent = Children.toArray(children).length > 0;
+
+  return (
+    <View>
+      <NavigationBarSurface>
+        <View style={{ height: insets.top }} />
+        <TitleRow
+          title={title}
+          titleContent={titleContent}
+          navigationButton={<NavigationButton onBack={onBack} onClose={onClose} />}
+          actions={actions}
+        />
+        {hasHeroContent ? <View className="gap-3 px-4 pb-3.5">{children}</View> : null}
+      </NavigationBarSurface>
+      <OfflineBar message={offlineMessage} />
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from "react-native";
+
+import AppText from "@/components/common/AppText";
+import Icon from "@/components/common/Icon";
+import PillButton from "@/components/common/PillButton";
+
+export default function EmptyState({
+  icon,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  className = "",
+  children,
+}) {
+  return (
+    <View className={`items-center gap-4 px-4 pb-8 pt-16 ${className}`}>
+      <View className="h-24 w-24 items-center justify-center rounded-full border border-outline bg-surface">
+        <Icon name={icon} size={42} color="foregroundMuted" />
+      </View>
+      <View className="max-w-full gap-2">
+        <AppText variant="title" role="heading" className="text-center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color="foregroundMuted" className="text-center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {onAction ? <PillButton label={actionLabel} onPress={onAction} /> : null}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Screen from "@/components/common/Screen";
+import { GAP, GUTTER } from "@/styles/spacing";
+
+/** Space under the caret for the rest of the focused field and its error. */
+const FOCUSED_FIELD_MARGIN = 48;
+
+/** A form whose focused field and `footer` stay above the keyboard. */
+export default function FormScreen({ appBar, footer, children }) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The keyboard covers the bottom safe area, so the footer's inset slides behind it.
+  const coveredInset = Math.max(insets.bottom - GAP, 0);
+  const paddingBottom = GUTTER + (footer ? 0 : insets.bottom);
+
+  return (
+    <Screen variant="surface">
+      {appBar}
+      <KeyboardAwareScrollView
+        style={{ flex: 1 }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: GUTTER,
+          paddingHorizontal: GUTTER,
+          paddingTop: GUTTER,
+          paddingBottom,
+        }}
+        bottomOffset={Math.max(footerHeight - coveredInset, 0) + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: coveredInset }}>
+        <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
