@@ -39,6 +39,8 @@ paths:
   authSession:
     delete:
       operationId: deleteSession
+      x-allow-without-profile: true
+      x-allow-suspended: true
       summary: Revokes the current session.
       responses:
         "204": { description: No content }
@@ -47,6 +49,7 @@ paths:
   authOtherSessions:
     delete:
       operationId: deleteOtherSessions
+      x-allow-without-profile: true
       summary: Revokes every session of the user except the current one.
       responses:
         "204": { description: No content }

@@ -2,6 +2,8 @@ paths:
   me:
     get:
       operationId: getMe
+      x-allow-suspended: true
+      x-allow-without-profile: true
       summary: Returns the signed-in user.
       responses:
         "200":
@@ -10,6 +12,7 @@ paths:
         default: { $ref: "common.yaml#/responses/Problem" }
     put:
       operationId: updateMe
+      x-allow-without-profile: true
       summary: Creates or replaces the profile.
       requestBody:
         required: true
@@ -21,6 +24,8 @@ paths:
         default: { $ref: "common.yaml#/responses/Problem" }
     delete:
       operationId: deleteMe
+      x-allow-without-profile: true
+      x-allow-suspended: true
       summary: Deletes the account.
       responses:
         "204": { description: No content }
@@ -29,6 +34,8 @@ paths:
   myExport:
     get:
       operationId: exportMe
+      x-allow-without-profile: true
+      x-allow-suspended: true
       summary: Returns everything stored about the user.
       responses:
         "200":
@@ -39,6 +46,7 @@ paths:
   provinces:
     get:
       operationId: listProvinces
+      x-allow-without-profile: true
       summary: Lists the 81 provinces in Turkish alphabetical order.
       responses:
         "200":
@@ -50,11 +58,11 @@ paths:
     parameters: [{ $ref: "common.yaml#/parameters/Id" }]
     get:
       operationId: getUser
-      summary: Returns the public profile of a user.
+      summary: Returns the profile of a visible user, or of one whom the viewer has blocked.
       responses:
         "200":
           description: OK
-          content: { application/json: { schema: { $ref: "#/schemas/UserProfile" } } }
+          content: { application/json: { schema: { $ref: "#/schemas/UserDetail" } } }
         default: { $ref: "common.yaml#/responses/Problem" }
 
 schemas:
@@ -83,14 +91,25 @@ schemas:
           givenJobCount: { type: integer, description: "Completed jobs as the owner." }
           takenJobCount: { type: integer, description: "Completed jobs as the assignee." }
           createdAt: { $ref: "common.yaml#/schemas/Timestamp" }
+  UserDetail:
+    allOf:
+      - $ref: "#/schemas/UserProfile"
+      - type: object
+        required: [isBlocked, activeAssignmentCount]
+        properties:
+          isBlocked: { type: boolean, description: The viewer has blocked the user. }
+          activeAssignmentCount:
+            type: integer
+            description: Assignments between the two that a block would end.
   Me:
     allOf:
       - $ref: "#/schemas/UserProfile"
       - type: object
-        required: [email, hasProfile, phone, officeAddress, taxOffice, taxNumber, iban]
+        required: [email, hasProfile, isSuspended, phone, officeAddress, taxOffice, taxNumber, iban]
         properties:
           email: { type: string }
           hasProfile: { type: boolean }
+          isSuspended: { type: boolean }
           phone: { type: string, nullable: true }
           officeAddress: { type: string, nullable: true }
           taxOffice: { type: string, nullable: true }

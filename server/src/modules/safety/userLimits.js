@@ -1,0 +1,23 @@
+import { secondsInDay, secondsInHour } from "date-fns/constants";
+import { createRateLimit } from "../../db/rateLimits.js";
+
+const USER_LIMITS = {
+  postJob: { configKey: "limitJobs", windowSeconds: secondsInDay },
+  apply: { configKey: "limitApplications", windowSeconds: secondsInDay },
+  createThread: { configKey: "limitThreads", windowSeconds: secondsInDay },
+  sendMessage: { configKey: "limitMessages", windowSeconds: secondsInHour },
+  upload: { configKey: "limitUploads", windowSeconds: secondsInDay },
+  report: { configKey: "limitReports", windowSeconds: secondsInDay },
+};
+
+/**
+ * Counts one `action` of `userId`. Inside a transaction, pass its client as `database`: waiting
+ * there for a second connection can deadlock the pool.
+ *
+ * @throws {import("../../http/apiError.js").ApiError} `rate_limited` if the limit is exhausted.
+ */
+export async function consumeUserLimit({ pool, config }, { userId, action, database = pool }) {
+  const { configKey, windowSeconds } = USER_LIMITS[action];
+  const limit = { key: `${action}:${userId}`, maxCount: config[configKey], windowSeconds };
+  await createRateLimit(database, limit).consume();
+}
