@@ -1,6 +1,32 @@
 import { enqueueTask } from "../../tasks/enqueueTask.js";
+import { buildJobUrl, describeJob } from "../notifications/notificationTexts.js";
+import { sendPush } from "../push/pushService.js";
+import { enqueueCityAlertBatches, findAlertJob } from "./cityAlertQueries.js";
 
-/** Enqueues the fan-out for `jobId` in the caller's transaction, at a cost independent of followers. */
+const TITLE_PREFIXES = { en: "New job", tr: "Yeni ilan" };
+
+/** Queues the fan-out of `jobId` in the caller's transaction, at a cost independent of followers. */
 export function enqueueCityAlerts(client, jobId) {
   return enqueueTask(client, "fanOutCityAlerts", { jobId });
+}
+
+export function fanOutCityAlerts({ pool, clock }, { jobId }) {
+  return enqueueCityAlertBatches(pool, { jobId, now: clock.now() });
+}
+
+/** Sends one batch. After a retry, `collapseId` makes a phone show the alert once. */
+export async function pushCityAlert(dependencies, { jobId, userIds }) {
+  const job = await findAlertJob(dependencies.pool, { jobId, now: dependencies.clock.now() });
+  if (!job) return;
+
+  await sendPush(dependencies, {
+    userIds,
+    collapseId: `city:${jobId}`,
+    data: { type: "city_alert", jobId, url: buildJobUrl(jobId) },
+    buildText: (language) => ({
+      title: `${TITLE_PREFIXES[language]}: ${job.district}, ${job.city}`,
+      body: describeJob(job, language),
+    }),
+    retryTask: { name: "pushCityAlert", payload: { jobId } },
+  });
 }
