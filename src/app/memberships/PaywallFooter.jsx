@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import ActionFooter from "@/components/common/ActionFooter";
+import NoticeBanner from "@/components/common/NoticeBanner";
+import PillButton from "@/components/common/PillButton";
+import PaywallFootnote from "@/components/memberships/PaywallFootnote";
+import { useFormatters } from "@/hooks/useFormatters";
+import { formatPrice } from "@/utils/prices";
+
+/** `paywall` is the result of `usePaywall`. */
+export default function PaywallFooter({ paywall }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const { product, notice, isActive, isBusy, isPurchasing, isRestoring, purchase, restore } =
+    paywall;
+
+  function renderAction() {
+    if (isActive)
+      return <PillButton label={t("memberships.paywall.continue")} onPress={navigation.goBack} />;
+    if (notice?.isAwaitingResult) {
+      return (
+        <PillButton
+          label={t("memberships.paywall.checkAgain")}
+          onPress={restore}
+          isLoading={isRestoring}
+        />
+      );
+    }
+    if (!product) return null;
+    return (
+      <PillButton
+        label={t("memberships.paywall.subscribe", { price: formatPrice(product, formatters) })}
+        onPress={() => purchase(product)}
+        isLoading={isPurchasing}
+        disabled={isRestoring}
+      />
+    );
+  }
+
+  const footnote = (
+    <PaywallFootnote
+      termMonths={product?.termMonths}
+      isRestoring={isRestoring}
+      isBusy={isBusy}
+      onRestore={restore}
+      onOpenDocument={(name) => navigation.navigate("LegalDocument", { document: name })}
+    />
+  );
+  return (
+    <ActionFooter footnote={footnote}>
+      <View className="gap-3">
+        {notice ? (
+          <NoticeBanner
+            tone={notice.tone}
+            message={t(`memberships.outcomes.${notice.messageKey}`)}
+          />
+        ) : null}
+        {renderAction()}
+      </View>
+    </ActionFooter>
+  );
+}
