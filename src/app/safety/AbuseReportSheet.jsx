@@ -1,0 +1,80 @@
+import { useFormik } from "formik";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import FieldError from "@/components/common/FieldError";
+import OptionRow from "@/components/common/OptionRow";
+import PillButton from "@/components/common/PillButton";
+import Sheet from "@/components/common/Sheet";
+import TextField from "@/components/common/TextField";
+import { ABUSE_REASONS } from "@/generated/enums";
+import { ABUSE_REPORT_INPUT_LIMITS } from "@/generated/fieldLimits";
+import { useMutationRunner } from "@/hooks/useMutationRunner";
+import { useCreateAbuseReportMutation } from "@/store/safetyApi";
+import { bindField } from "@/utils/bindField";
+import { countCharacters } from "@/utils/turkishText";
+
+const MAX_NOTE_LENGTH = ABUSE_REPORT_INPUT_LIMITS.note.maxLength;
+
+function validateReport({ reason, note }, t) {
+  if (!reason) return { reason: t("safety.report.reasonRequired") };
+  if (countCharacters(note.trim()) > MAX_NOTE_LENGTH) {
+    return { note: t("common.validation.tooLong", { max: MAX_NOTE_LENGTH }) };
+  }
+  return {};
+}
+
+export default function AbuseReportSheet({ target, onClose }) {
+  const { t } = useTranslation();
+  const { runMutation, isRunning } = useMutationRunner();
+  const [createAbuseReport] = useCreateAbuseReportMutation();
+
+  function handleSubmit({ reason, note }, form) {
+    const report = { targetType: target.type, targetId: target.id, reason, note: note.trim() };
+    return runMutation(() => createAbuseReport(report), {
+      form,
+      successMessage: t("safety.report.success"),
+      onSuccess: onClose,
+    });
+  }
+
+  const formik = useFormik({
+    initialValues: { reason: "", note: "" },
+    validate: (values) => validateReport(values, t),
+    onSubmit: handleSubmit,
+  });
+  const reasonField = bindField(formik, "reason");
+
+  return (
+    <Sheet
+      isVisible
+      onClose={onClose}
+      title={t(`safety.report.titles.${target.type}`)}
+      subtitle={t("safety.report.subtitle")}
+    >
+      <View role="radiogroup" aria-label={t("safety.report.reason")}>
+        {ABUSE_REASONS.map((reason) => (
+          <OptionRow
+            key={reason}
+            label={t(`safety.report.reasons.${reason}`)}
+            isSelected={reason === reasonField.value}
+            onPress={() => reasonField.onChange(reason)}
+          />
+        ))}
+      </View>
+      <FieldError message={reasonField.error} />
+      <TextField
+        label={t("safety.report.note")}
+        isOptional
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+        {...bindField(formik, "note")}
+      />
+      <PillButton
+        label={t("safety.report.submit")}
+        isLoading={isRunning}
+        onPress={formik.handleSubmit}
+      />
+    </Sheet>
+  );
+}

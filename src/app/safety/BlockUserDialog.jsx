@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+
+import ConfirmDialog from "@/components/common/ConfirmDialog";
+import NoticeBanner from "@/components/common/NoticeBanner";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useMutationRunner } from "@/hooks/useMutationRunner";
+import { useBlockUserMutation } from "@/store/safetyApi";
+import { useGetUserQuery } from "@/store/usersApi";
+
+function getAssignmentWarning({ currentData, isError }, t) {
+  if (isError) return t("safety.block.mayEndAssignments");
+  const count = currentData?.activeAssignmentCount;
+  return count ? t("safety.block.endsAssignments", { count }) : null;
+}
+
+/** Confirms a block. The button waits until it is known whether the block ends an assignment. */
+export default function BlockUserDialog({ user, onBlocked, onClose }) {
+  const { t } = useTranslation();
+  const { formatUserName } = useFormatters();
+  const { runMutation, isRunning } = useMutationRunner();
+  const [blockUser] = useBlockUserMutation();
+  const userQuery = useGetUserQuery(user.id);
+  const assignmentWarning = getAssignmentWarning(userQuery, t);
+  const name = formatUserName(user);
+
+  function handleConfirm() {
+    runMutation(() => blockUser(user.id), {
+      successMessage: t("safety.block.success", { name }),
+      onSuccess: () => {
+        onClose();
+        onBlocked?.();
+      },
+    });
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      title={t("safety.block.title", { name })}
+      message={t("safety.block.message")}
+      confirmLabel={t("safety.block.confirm")}
+      isLoading={isRunning || userQuery.isFetching}
+      onConfirm={handleConfirm}
+      onClose={onClose}
+    >
+      {assignmentWarning ? <NoticeBanner message={assignmentWarning} /> : null}
+    </ConfirmDialog>
+  );
+}

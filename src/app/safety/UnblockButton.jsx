@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+
+import PillButton from "@/components/common/PillButton";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useMutationRunner } from "@/hooks/useMutationRunner";
+import { useUnblockUserMutation } from "@/store/safetyApi";
+
+/** The remaining props are those of PillButton. */
+export default function UnblockButton({ user, ...buttonProps }) {
+  const { t } = useTranslation();
+  const { formatUserName } = useFormatters();
+  const { runMutation, isRunning } = useMutationRunner();
+  const [unblockUser] = useUnblockUserMutation();
+  const name = formatUserName(user);
+
+  function handlePress() {
+    runMutation(() => unblockUser(user.id), {
+      successMessage: t("safety.unblock.success", { name }),
+    });
+  }
+
+  return (
+    <PillButton
+      label={t("safety.unblock.action")}
+      aria-label={t("safety.unblock.actionFor", { name })}
+      isLoading={isRunning}
+      onPress={handlePress}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { getLocales } from "expo-localization";
+
+import DateTimePicker from "@/services/device/DateTimePicker";
+import { deepLinks } from "@/services/device/deepLinks";
+import { fileSharing } from "@/services/device/fileSharing";
+import { haptics } from "@/services/device/haptics";
+import { network } from "@/services/device/network";
+import { tokenStorage } from "@/services/device/tokenStorage";
+import { createHttpClient } from "@/services/httpClient";
+
+/** Creates the services that every build on a phone uses. */
+export function createDeviceServices(config) {
+  return {
+    config: { ...config, appVersion: Constants.expoConfig.version },
+    clock: { now: () => new Date() },
+    createUuid: randomUUID,
+    DateTimePicker,
+    deepLinks,
+    fileSharing,
+    haptics,
+    httpClient: createHttpClient({ baseURL: config.apiUrl }),
+    locale: { getLanguageCode: () => getLocales()[0].languageCode },
+    network,
+    storage: AsyncStorage,
+    tokenStorage,
+  };
+}

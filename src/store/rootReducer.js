@@ -1,0 +1,34 @@
+import { combineReducers } from "@reduxjs/toolkit";
+
+import { api } from "@/store/api";
+import { connectivitySlice } from "@/store/connectivitySlice";
+import { deepLinkSlice } from "@/store/deepLinkSlice";
+import { jobFiltersSlice } from "@/store/jobFiltersSlice";
+import { persistCache, persistSlice } from "@/store/persistence/persistedReducers";
+import { isUserResetAction, sessionSlice } from "@/store/sessionSlice";
+import { settingsSlice } from "@/store/settingsSlice";
+
+/** Resets `slice` at sign-out and when another user signs in, but not when a session expires. */
+function scopeToUser({ name, reducer }) {
+  return {
+    name,
+    reducer: (state, action) => reducer(isUserResetAction(action) ? undefined : state, action),
+  };
+}
+
+export function createRootReducer(storage) {
+  const persist = ({ name, reducer }, options) =>
+    persistSlice(reducer, { key: name, storage, ...options });
+
+  const rootReducer = combineReducers({
+    [api.reducerPath]: api.reducer,
+    connectivity: connectivitySlice.reducer,
+    deepLink: deepLinkSlice.reducer,
+    // The token stays out of AsyncStorage; `tokenStorage` keeps it.
+    session: persist(sessionSlice, { whitelist: ["user", "userId", "isSuspended"] }),
+    settings: persist(settingsSlice),
+
+    jobFilters: persist(scopeToUser(jobFiltersSlice)),
+  });
+  return persistCache(rootReducer, { storage, selectUpcomingJobIds: () => [] });
+}

@@ -1,0 +1,52 @@
+import { authApi } from "@/store/authApi";
+import { selectToken, sessionRestored, signedIn, signedOut } from "@/store/sessionSlice";
+import { usersApi } from "@/store/usersApi";
+import { logger } from "@/utils/logger";
+
+/** Reads the stored token. An unreadable keystore leads to Sign-in, not to an endless splash. */
+export function restoreSession() {
+  return async (dispatch, getState, { tokenStorage }) => {
+    const token = await tokenStorage.getToken().catch((error) => {
+      logger.error("Reading the session token failed:", error);
+      return null;
+    });
+    dispatch(sessionRestored(token));
+  };
+}
+
+/** Stores the `token` and `user` that the API issued. */
+export function startSession({ token, user }) {
+  return async (dispatch, getState, { tokenStorage }) => {
+    await tokenStorage.setToken(token);
+    dispatch(signedIn({ token, user }));
+  };
+}
+
+// Like a mutation, each of the following thunks resolves to `{ data }` or `{ error }`.
+
+export function signIn({ email, code }) {
+  return async (dispatch) => {
+    const { verifySignInCode } = authApi.endpoints;
+    const result = await dispatch(verifySignInCode.initiate({ email, code }, { track: false }));
+    if (!result.error) await dispatch(startSession(result.data));
+    return result;
+  };
+}
+
+export function signOut() {
+  return async (dispatch, getState) => {
+    const result = await dispatch(authApi.endpoints.deleteSession.initiate());
+    // A 401 has cleared the token: the server had already revoked the session.
+    if (result.error && selectToken(getState())) return result;
+    dispatch(signedOut());
+    return { data: null };
+  };
+}
+
+export function deleteAccount() {
+  return async (dispatch) => {
+    const result = await dispatch(usersApi.endpoints.deleteMe.initiate());
+    if (!result.error) dispatch(signedOut());
+    return result;
+  };
+}
