@@ -22,7 +22,7 @@ async function queryThreads(database, { userId, now }, clauses) {
     sql`
       SELECT threads.id, ARRAY[first_member_id, second_member_id] AS "memberIds",
         ${buildUserSummarySql("counterpart")} AS counterpart, job_id AS "jobId",
-        (SELECT ${buildJobSummarySql("jobs", now)} FROM jobs WHERE jobs.id = job_id) AS job,
+        (SELECT ${buildJobSummarySql(now)} FROM jobs WHERE jobs.id = job_id) AS job,
         venue_name AS "venueName", last_at AS "lastAt", own.unread_count AS "unreadCount",
         other.read_sequence AS "counterpartReadSequence",
         NOT ${buildVisibilitySql(userId, "counterpart")} AS "isReadOnly",

@@ -25,7 +25,7 @@ export async function listNotifications(database, { userId, cursor, limit, now }
     database,
     sql`
       SELECT notifications.id, notifications.type, job_id AS "jobId", data, read_at AS "readAt",
-        notifications.created_at AS "createdAt", ${buildJobSummarySql("jobs", now)} AS job,
+        notifications.created_at AS "createdAt", ${buildJobSummarySql(now)} AS job,
         (SELECT ${buildUserSummarySql("users")} FROM users WHERE users.id = actor_id) AS actor
       FROM notifications
       JOIN jobs ON jobs.id = job_id

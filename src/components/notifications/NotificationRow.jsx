@@ -1,0 +1,35 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Divider from "@/components/common/Divider";
+import ListRow from "@/components/common/ListRow";
+import { NOTIFICATION_APPEARANCE } from "@/components/notifications/notificationAppearance";
+
+/**
+ * One row of a section's card; `isFirst` and `isLast` round the card's corners. The props are
+ * primitives, so that a refetch, which replaces every notification object, re-renders no row.
+ */
+function NotificationRow({ type, jobId, title, subtitle, isUnread, isFirst, isLast, onPress }) {
+  const { t } = useTranslation();
+  const labelParts = isUnread ? [t("notifications.unread"), title, subtitle] : [title, subtitle];
+
+  return (
+    <View
+      className={`bg-surface px-4 ${isFirst ? "rounded-t-card pt-0.5" : ""} ${isLast ? "rounded-b-card pb-0.5" : ""}`}
+    >
+      {isFirst ? null : <Divider />}
+      <ListRow
+        {...NOTIFICATION_APPEARANCE[type]}
+        title={title}
+        subtitle={subtitle}
+        label={labelParts.join(", ")}
+        trailing={isUnread ? <View className="h-2 w-2 rounded-full bg-accent" /> : null}
+        hasChevron={false}
+        onPress={() => onPress({ type, jobId, isUnread })}
+      />
+    </View>
+  );
+}
+
+export default memo(NotificationRow);

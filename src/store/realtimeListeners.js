@@ -1,0 +1,55 @@
+import { connectionCheckRequested, selectIsOnline } from "@/store/connectivitySlice";
+import {
+  catchUpRequested,
+  jobChanged,
+  messageReceived,
+  notificationReceived,
+  notificationsRead,
+  readReceiptReceived,
+} from "@/store/realtimeActions";
+import {
+  accountSuspended,
+  selectIsSessionActive,
+  selectToken,
+  sessionExpired,
+} from "@/store/sessionSlice";
+
+const REFUSAL_ACTIONS = { unauthorized: sessionExpired, account_suspended: accountSuspended };
+
+/** Returns the session token while the session is active and the API is reachable, or else null. */
+export function selectOnlineToken(state) {
+  return selectIsSessionActive(state) && selectIsOnline(state) ? selectToken(state) : null;
+}
+
+export function hasOnlineTokenChanged(action, state, previousState) {
+  return selectOnlineToken(state) !== selectOnlineToken(previousState);
+}
+
+function updateSocketConnection(action, { dispatch, getState, extra: { realtime } }) {
+  const token = selectOnlineToken(getState());
+  if (!token) {
+    realtime.disconnect();
+    return;
+  }
+
+  realtime.connect({
+    token,
+    eventHandlers: {
+      "message:new": (message) => dispatch(messageReceived(message)),
+      "thread:read": (receipt) => dispatch(readReceiptReceived(receipt)),
+      "job:changed": (payload) => dispatch(jobChanged(payload)),
+      "notification:new": (payload) => dispatch(notificationReceived(payload)),
+      "notification:read": (payload) => dispatch(notificationsRead(payload)),
+    },
+    onConnect: () => dispatch(catchUpRequested()),
+    onInterrupt(problem) {
+      const createAction = REFUSAL_ACTIONS[problem?.code] ?? connectionCheckRequested;
+      dispatch(createAction());
+    },
+  });
+}
+
+/** Keeps the socket connected for the current session and turns its events into actions. */
+export function addRealtimeListeners(startListening) {
+  startListening({ predicate: hasOnlineTokenChanged, effect: updateSocketConnection });
+}
