@@ -5,3 +5,7 @@ export const DEVELOPMENT_SETTINGS = {
   SMTP_URL: "smtp://localhost",
   MAIL_FROM: "Yerime <no-reply@example.com>",
 };
+
+export function getDatabaseUrl() {
+  return process.env.DATABASE_URL || DEVELOPMENT_SETTINGS.DATABASE_URL;
+}

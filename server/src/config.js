@@ -44,6 +44,7 @@ const SETTINGS = {
   TRUST_PROXY: createIntegerValidator(0)({ default: 0 }),
 
   PUSH_GATEWAY_URL: httpUrl(OPTIONAL),
+  PUSH_IOS_TOPIC: str({ default: "com.yerime.app" }),
 
   APP_STORE_BUNDLE_ID: str(OPTIONAL),
   APP_STORE_ROOT_CERTIFICATE_PATH: str(OPTIONAL),
@@ -62,6 +63,7 @@ const SETTINGS = {
   LIMIT_MESSAGES: positiveInteger({ default: 1000 }),
   LIMIT_UPLOADS: positiveInteger({ default: 200 }),
   LIMIT_REPORTS: positiveInteger({ default: 30 }),
+  LIMIT_EXPORTS: positiveInteger({ default: 20 }),
 };
 
 /** The settings of a command that only uses the database. */

@@ -9,7 +9,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_INTERVAL_MS = 50;
 
 /**
- * Creates the HTTP and socket server. The caller owns the pool and ends it after `close()`.
+ * Creates the HTTP and socket server.
  *
  * @param {{ pool, clock, logger, config, mailer, pushGateway, receiptValidators }} baseDependencies
  * @param {{ createMiddleware?: (dependencies) => import("express").Handler[] }} [options] Adds
@@ -37,12 +37,13 @@ export function createServer(baseDependencies, { createMiddleware = () => [] } =
       tasks = startTasks(dependencies);
     },
 
-    /** Stops accepting work and resolves when the running requests and tasks have finished. */
+    /** Stops accepting work, waits for the running requests and tasks, and ends the pool. */
     async close() {
       // A keep-alive connection would otherwise stay open after its last response.
       const timer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_INTERVAL_MS);
       await Promise.all([io.close(), tasks?.stop()]);
       clearInterval(timer);
+      await dependencies.pool.end();
     },
   };
 }

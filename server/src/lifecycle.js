@@ -10,27 +10,17 @@ export async function runEntryPoint(main) {
   }
 }
 
-/** Drains `server` and exits on the first SIGTERM or SIGINT. */
-export function closeOnSignal(server) {
-  const { pool, logger } = server.dependencies;
-  let isClosing = false;
+/** Resolves on SIGTERM or SIGINT. The process then has `SHUTDOWN_TIMEOUT_MS` to drain and exit. */
+export async function waitForShutdownSignal(logger) {
+  // The listeners stay, because Ctrl-C under npm arrives twice: from the terminal and from npm.
+  const signal = await new Promise((resolve) => {
+    process.on("SIGTERM", resolve);
+    process.on("SIGINT", resolve);
+  });
 
-  async function handleSignal(signal) {
-    // Ctrl-C under npm arrives twice: from the terminal and from npm.
-    if (isClosing) return;
-    isClosing = true;
-
-    logger.info({ signal }, "Shutting down");
-    setTimeout(() => {
-      logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, "Shutdown timed out");
-      process.exit(1);
-    }, SHUTDOWN_TIMEOUT_MS);
-
-    await server.close();
-    await pool.end();
-    process.exit(0);
-  }
-
-  process.on("SIGTERM", handleSignal);
-  process.on("SIGINT", handleSignal);
+  logger.info({ signal }, "Shutting down");
+  setTimeout(() => {
+    logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, "Shutdown timed out");
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
 }

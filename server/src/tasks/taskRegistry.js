@@ -1,6 +1,25 @@
 import { deleteExpiredRateLimits } from "../db/rateLimits.js";
 import { deleteExpiredSessions } from "../modules/auth/sessionService.js";
 import { deleteExpiredSignInCodes } from "../modules/auth/signInCodeQueries.js";
+import { fanOutCityAlerts, pushCityAlert } from "../modules/cityAlerts/cityAlertTasks.js";
+import { broadcastJobChange } from "../modules/jobs/jobRealtime.js";
+import {
+  completeOverdueJobs,
+  sendCompletionWarnings,
+  sendEveningReminders,
+} from "../modules/jobs/jobSweeps.js";
+import {
+  enqueueDuePurchaseRechecks,
+  recheckPurchase,
+} from "../modules/memberships/purchaseTasks.js";
+import { pushMessage } from "../modules/messages/messageTasks.js";
+import {
+  emitNotification,
+  mailNotification,
+  pushNotification,
+} from "../modules/notifications/notificationTasks.js";
+import { sweepExpiredPresences } from "../modules/presence/presenceService.js";
+import { enforceSuspensions } from "../modules/safety/suspensionSweep.js";
 import { deleteFailedTasks } from "./taskMaintenance.js";
 
 /**
@@ -9,15 +28,23 @@ import { deleteFailedTasks } from "./taskMaintenance.js";
  */
 export const TASK_GROUPS = {
   internal: {
-    tasks: {},
+    tasks: { broadcastJobChange, emitNotification },
     sweeps: {
+      completeOverdueJobs,
+      sendCompletionWarnings,
+      sendEveningReminders,
+      enqueueDuePurchaseRechecks,
+      enforceSuspensions,
+      sweepExpiredPresences,
       deleteExpiredRateLimits,
       deleteExpiredSessions,
       deleteExpiredSignInCodes,
       deleteFailedTasks,
     },
   },
-  mail: { tasks: {} },
-  push: { tasks: {} },
-  store: { tasks: {} },
+  mail: { tasks: { mailNotification } },
+  push: { tasks: { pushMessage, pushNotification, fanOutCityAlerts, pushCityAlert } },
+  store: { tasks: { recheckPurchase } },
 };
+
+export const SWEEPS = Object.assign({}, ...Object.values(TASK_GROUPS).map(({ sweeps }) => sweeps));

@@ -1,13 +1,11 @@
 import { EventEmitter } from "node:events";
 import { runOnce } from "graphile-worker";
-import { TASK_GROUPS } from "../../src/tasks/taskRegistry.js";
+import { SWEEPS, TASK_GROUPS } from "../../src/tasks/taskRegistry.js";
 import { bindTasks, createWorkerLogger } from "../../src/tasks/taskRunner.js";
 import { dependencies, pool } from "./testServer.js";
 
 // The test server runs no task or sweep by itself.
-const groups = Object.values(TASK_GROUPS);
-const tasks = Object.assign({}, ...groups.map((group) => group.tasks));
-const sweeps = Object.assign({}, ...groups.map((group) => group.sweeps));
+const tasks = Object.assign({}, ...Object.values(TASK_GROUPS).map((group) => group.tasks));
 
 /**
  * Runs each queued task once, including those that await a retry and those that they queue.
@@ -34,5 +32,5 @@ export async function runPendingTasks({ allowFailures = false } = {}) {
 
 /** Runs every sweep once, at the test clock's time. */
 export async function runSweeps() {
-  for (const sweep of Object.values(sweeps)) await sweep(dependencies);
+  for (const sweep of Object.values(SWEEPS)) await sweep(dependencies);
 }

@@ -1,12 +1,6 @@
 // Importing this module starts the real server, on a database of its own, for one test file.
-import { randomBytes } from "node:crypto";
 import { afterAll, afterEach, inject } from "vitest";
-import {
-  createDatabase,
-  dropDatabase,
-  getDatabaseName,
-  replaceDatabaseName,
-} from "../../dev/databaseAdministration.js";
+import { cloneDatabase, dropDatabase } from "../../dev/databaseAdministration.js";
 import { DEVELOPMENT_SETTINGS } from "../../dev/developmentSettings.js";
 import { createFakeMailer } from "../../dev/fakeMailer.js";
 import { createFakePushGateway } from "../../dev/fakePushGateway.js";
@@ -18,11 +12,7 @@ import { createLogger } from "../../src/logger.js";
 import { createApiClient } from "./apiClient.js";
 import { createTestClock, TEST_START_TIME } from "./testClock.js";
 
-const templateName = getDatabaseName(inject("templateUrl"));
-const databaseName = `${templateName}_${randomBytes(4).toString("hex")}`;
-
-export const databaseUrl = replaceDatabaseName(inject("templateUrl"), databaseName);
-await createDatabase(databaseUrl, { templateName });
+export const databaseUrl = await cloneDatabase(inject("templateUrl"));
 
 /** What the server has logged during the current test. */
 export const logEntries = [];
@@ -79,6 +69,5 @@ afterEach(() => {
 
 afterAll(async () => {
   await server.close();
-  await pool.end();
   await dropDatabase(databaseUrl);
 });

@@ -8,6 +8,7 @@ const USER_LIMITS = {
   sendMessage: { configKey: "limitMessages", windowSeconds: secondsInHour },
   upload: { configKey: "limitUploads", windowSeconds: secondsInDay },
   report: { configKey: "limitReports", windowSeconds: secondsInDay },
+  export: { configKey: "limitExports", windowSeconds: secondsInDay },
 };
 
 /**

@@ -12,9 +12,11 @@ function normalizeLine(text) {
     .trim();
 }
 
+/** Drops a typed "Av." or "Avukat", because the app adds the title wherever it shows a name. */
 function normalizeFullName(text) {
-  if (!/\p{L}/u.test(text)) throw createFieldError("fullName", "invalid", "must contain a letter");
-  return text;
+  const name = text.replace(/^(av\. ?|av |avukat )/i, "");
+  if (!/\p{L}/u.test(name)) throw createFieldError("fullName", "invalid", "must contain a letter");
+  return name;
 }
 
 function normalizeRegistryNo(text) {

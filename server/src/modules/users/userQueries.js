@@ -31,7 +31,7 @@ export async function findUserDetail(database, { viewerId, userId }) {
       SELECT ${buildUserProfileSql("users")} AS profile, ${isBlocked} AS "isBlocked",
         (
           SELECT count(*) FROM jobs
-          WHERE status IN ('assigned', 'done_claimed')
+          WHERE status = 'assigned'
             AND (owner_id, assignee_id) IN ((${viewerId}, ${userId}), (${userId}, ${viewerId}))
         ) AS "activeAssignmentCount"
       FROM users

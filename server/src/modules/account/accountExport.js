@@ -1,0 +1,16 @@
+import { queryRows } from "../../db/query.js";
+import { consumeUserLimit } from "../safety/userLimits.js";
+import { findOwnProfile } from "../users/userQueries.js";
+import { buildExportStatements } from "./exportStatements.js";
+
+/** Returns what is stored about `userId`, without file contents or anything private to others. */
+export async function exportAccount(dependencies, userId) {
+  const { pool, clock } = dependencies;
+  await consumeUserLimit(dependencies, { userId, action: "export" });
+
+  const accountData = { exportedAt: clock.now(), profile: await findOwnProfile(pool, userId) };
+  for (const [section, statement] of Object.entries(buildExportStatements(userId))) {
+    accountData[section] = await queryRows(pool, statement);
+  }
+  return accountData;
+}
