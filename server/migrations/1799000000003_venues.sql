@@ -2,10 +2,12 @@
 
 CREATE TABLE venues (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- The OpenStreetMap element, such as 'way/34'. NULL for a venue from a CSV file.
+  osm_id text UNIQUE,
   kind text NOT NULL CHECK (kind IN ('courthouse', 'police', 'bar')),
-  name text NOT NULL,
-  lat double precision NOT NULL,
-  lng double precision NOT NULL,
+  name text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 120),
+  lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
+  lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
   fetched_at timestamptz NOT NULL,
   search_vector tsvector GENERATED ALWAYS AS (build_search_vector(name)) STORED
 );
@@ -24,5 +26,6 @@ CREATE TABLE presences (
   expires_at timestamptz NOT NULL
 );
 
-CREATE INDEX ON presences (venue_id, expires_at);
+CREATE INDEX ON presences (venue_id, expires_at, user_id);
+CREATE INDEX ON presences (expires_at);
 CREATE INDEX ON presences (session_id);

@@ -2,11 +2,31 @@ paths:
   venues:
     get:
       operationId: listVenues
-      summary: Lists venues by viewport (west,south,east,north) or by name.
+      summary: Lists venues by viewport, distance or name.
+      description: >-
+        Returns a single page. Without `near`, venues with users present come first and courthouses
+        next, spread over the viewport.
       parameters:
-        - { name: bbox, in: query, allowReserved: true, schema: { type: string, maxLength: 120 } }
-        - { name: kind, in: query, allowReserved: true, schema: { $ref: "#/schemas/VenueKind" } }
-        - { name: q, in: query, allowReserved: true, schema: { type: string, maxLength: 120 } }
+        - name: bbox
+          in: query
+          description: The viewport as `west,south,east,north`, in degrees.
+          schema: { type: string, maxLength: 120 }
+        - name: near
+          in: query
+          description: Sorts by the distance from `lng,lat`, in degrees.
+          schema: { type: string, maxLength: 60 }
+        - { name: kind, in: query, schema: { $ref: "#/schemas/VenueKind" } }
+        - name: q
+          in: query
+          description: Word prefixes of the name, in any order, letter case and diacritics.
+          schema: { type: string, maxLength: 120 }
+        - name: includeUsers
+          in: query
+          description: Adds `presentUsers` to each venue.
+          schema: { type: boolean, default: false }
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 200, default: 200 }
       responses:
         "200":
           description: OK
@@ -76,7 +96,14 @@ schemas:
       name: { type: string }
       lat: { $ref: "common.yaml#/schemas/Latitude" }
       lng: { $ref: "common.yaml#/schemas/Longitude" }
-      presenceCount: { type: integer }
+      presenceCount:
+        type: integer
+        description: Includes the user. Excludes blocked and suspended users.
+      presentUsers:
+        type: array
+        description: With `includeUsers`, the users who stay longest.
+        maxItems: 6
+        items: { $ref: "users.yaml#/schemas/UserSummary" }
   VenueDetail:
     allOf:
       - $ref: "#/schemas/Venue"
@@ -102,6 +129,7 @@ schemas:
       durationHours: { type: integer, minimum: 1, maximum: 8 }
   Presence:
     type: object
+    description: "`lat` and `lng` are the venue's point, never the user's position."
     additionalProperties: false
     required: [userId, venueId, venueName, lat, lng, expiresAt]
     properties:

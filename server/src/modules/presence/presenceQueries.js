@@ -1,0 +1,62 @@
+import sql, { empty } from "sql-template-tag";
+import { queryRow, queryRows } from "../../db/query.js";
+import { createPage, decodeCursor } from "../../http/pagination.js";
+import { buildVisibilitySql } from "../safety/visibility.js";
+import { buildUserSummarySql } from "../users/userFragments.js";
+
+const PRESENCE_COLUMNS = sql`
+  user_id AS "userId", venue_id AS "venueId", lat, lng, expires_at AS "expiresAt",
+  (SELECT name FROM venues WHERE id = venue_id) AS "venueName"`;
+
+/** A FROM item: the unexpired `presences` that `viewerId` can see, joined with their `users`. */
+export function buildVisiblePresencesSql({ viewerId, now }) {
+  return sql`
+    presences JOIN users ON users.id = presences.user_id AND presences.expires_at > ${now}
+      AND ${buildVisibilitySql(viewerId, "users")}`;
+}
+
+/** Lists the users present at `venueId`, those who stay longest first. */
+export async function listVenuePresences(database, { venueId, viewerId, now, cursor, limit }) {
+  const after = decodeCursor(cursor, ["timestamp", "uuid"]);
+  const rows = await queryRows(
+    database,
+    sql`
+      SELECT user_id AS "userId", ${buildUserSummarySql("users")} AS "user",
+        expires_at AS "expiresAt"
+      FROM ${buildVisiblePresencesSql({ viewerId, now })}
+      WHERE venue_id = ${venueId}
+        ${after ? sql`AND (expires_at, user_id) < (${after[0]}, ${after[1]})` : empty}
+      ORDER BY expires_at DESC, user_id DESC
+      LIMIT ${limit + 1}`,
+  );
+  return createPage(rows, limit, (row) => [row.expiresAt, row.userId]);
+}
+
+export function findActivePresence(database, { userId, now }) {
+  return queryRow(
+    database,
+    sql`SELECT ${PRESENCE_COLUMNS} FROM presences WHERE user_id = ${userId} AND expires_at > ${now}`,
+  );
+}
+
+/** Replaces the presence of `userId` with one at the point of `venue`. */
+export function upsertPresence(database, { userId, sessionId, venue, expiresAt }) {
+  return queryRow(
+    database,
+    sql`
+      INSERT INTO presences (user_id, session_id, venue_id, lat, lng, expires_at)
+      VALUES (${userId}, ${sessionId}, ${venue.id}, ${venue.lat}, ${venue.lng}, ${expiresAt})
+      ON CONFLICT (user_id) DO UPDATE SET
+        session_id = excluded.session_id, venue_id = excluded.venue_id,
+        lat = excluded.lat, lng = excluded.lng, expires_at = excluded.expires_at
+      RETURNING ${PRESENCE_COLUMNS}`,
+  );
+}
+
+export async function deletePresence(database, userId) {
+  await queryRows(database, sql`DELETE FROM presences WHERE user_id = ${userId}`);
+}
+
+export async function deleteExpiredPresences(database, now) {
+  await queryRows(database, sql`DELETE FROM presences WHERE expires_at <= ${now}`);
+}
