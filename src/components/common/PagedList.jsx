@@ -48,6 +48,7 @@ export default function PagedList({
   items,
   skeleton,
   emptyState,
+  onRefresh = query.refetch,
   separator = "gap",
   hasFloatingButton = false,
   hasBottomInset = false,
@@ -55,7 +56,7 @@ export default function PagedList({
   ...listProps
 }) {
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
   const paddingTop = separator === "divider" ? 0 : GAP;
   const paddingBottom =
     GUTTER +
@@ -70,7 +71,7 @@ export default function PagedList({
 
   function renderPlaceholder() {
     if (items) return emptyState;
-    if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
+    if (query.isError) return <ErrorState error={query.error} onRetry={onRefresh} />;
     return skeleton;
   }
 

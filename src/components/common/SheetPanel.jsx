@@ -42,12 +42,13 @@ function useSheetMotion(onClose) {
 
 /**
  * The panel of a Sheet: as tall as its content unless `isFullHeight`, and dismissed by dragging
- * its title down. `header` stays fixed above the scrolling `children`.
+ * its title down. `header` and `footer` stay fixed around the scrolling `children`.
  */
 export default function SheetPanel({
   title,
   subtitle,
   header,
+  footer,
   isFullHeight = false,
   onClose,
   children,
@@ -55,6 +56,7 @@ export default function SheetPanel({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { motionStyle, dragGesture } = useSheetMotion(onClose);
+  const bottomPadding = Math.max(insets.bottom, GUTTER);
   const layoutStyle = {
     flexGrow: isFullHeight ? 1 : 0,
     flexShrink: 1,
@@ -97,11 +99,12 @@ export default function SheetPanel({
           contentContainerStyle={{
             gap: GAP,
             paddingHorizontal: GUTTER,
-            paddingBottom: Math.max(insets.bottom, GUTTER),
+            paddingBottom: footer ? GUTTER : bottomPadding,
           }}
         >
           {children}
         </ScrollView>
+        {footer}
       </View>
     </Animated.View>
   );

@@ -1,0 +1,53 @@
+import { api, cursorPagingOptions } from "@/store/api";
+import { cacheReturnedJob, defineJobAction } from "@/store/jobsApi";
+
+export const handoverApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    acknowledgeJob: defineJobAction(build, "acknowledge"),
+    checkInToJob: defineJobAction(build, "check-in"),
+    markJobDone: defineJobAction(build, "mark-done"),
+    rejectCompletion: defineJobAction(build, "reject-completion"),
+    unassignJob: defineJobAction(build, "unassign"),
+
+    getCaseDetails: build.query({
+      query: (jobId) => ({ url: `/jobs/${jobId}/case-details` }),
+      providesTags: (result, error, jobId) => [
+        { type: "CaseDetails", id: jobId },
+        { type: "Job", id: jobId },
+      ],
+    }),
+    updateCaseDetails: build.mutation({
+      query: ({ jobId, ...data }) => ({ method: "PUT", url: `/jobs/${jobId}/case-details`, data }),
+      invalidatesTags: (result, error, { jobId }) => [{ type: "Job", id: jobId }],
+    }),
+    updateCertificate: build.mutation({
+      query: ({ jobId, isFiled }) => ({
+        method: "PUT",
+        url: `/jobs/${jobId}/certificate`,
+        data: { isFiled },
+      }),
+      onQueryStarted: cacheReturnedJob,
+      invalidatesTags: (result, error, { jobId }) => [{ type: "Job", id: jobId }],
+    }),
+    listJobEvents: build.infiniteQuery({
+      infiniteQueryOptions: cursorPagingOptions,
+      query: ({ queryArg: jobId, pageParam }) => ({
+        url: `/jobs/${jobId}/history`,
+        params: { cursor: pageParam },
+      }),
+      providesTags: (result, error, jobId) => [{ type: "JobHistory", id: jobId }],
+    }),
+  }),
+});
+
+export const {
+  useAcknowledgeJobMutation,
+  useCheckInToJobMutation,
+  useMarkJobDoneMutation,
+  useRejectCompletionMutation,
+  useUnassignJobMutation,
+  useGetCaseDetailsQuery,
+  useUpdateCaseDetailsMutation,
+  useUpdateCertificateMutation,
+  useListJobEventsInfiniteQuery,
+} = handoverApi;
