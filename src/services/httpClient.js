@@ -1,6 +1,6 @@
 import { create } from "axios";
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Creates the axios client for the API at `baseURL`. `adapter` replaces the network transport. */
 export function createHttpClient({ baseURL, adapter }) {

@@ -3,6 +3,7 @@ import { isAnyOf, isRejectedWithValue } from "@reduxjs/toolkit";
 import { api } from "@/store/api";
 import { connectionRestored, selectIsOnline } from "@/store/connectivitySlice";
 import { appForegrounded } from "@/store/lifecycleActions";
+import { catchUpRequested } from "@/store/realtimeActions";
 import { sessionActivated } from "@/store/sessionSlice";
 import { usersApi } from "@/store/usersApi";
 
@@ -53,7 +54,7 @@ function prefetchProvinces(action, { dispatch }) {
 
 export function addCacheListeners(startListening) {
   startListening({
-    matcher: isAnyOf(appForegrounded, connectionRestored),
+    matcher: isAnyOf(appForegrounded, connectionRestored, catchUpRequested),
     effect: refetchSubscribedQueries,
   });
   startListening({ predicate: isQueryRefusal, effect: evictQueryData });

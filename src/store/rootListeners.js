@@ -1,8 +1,16 @@
 import { addCacheListeners } from "@/store/cacheListeners";
 import { addConnectivityListeners } from "@/store/connectivityListeners";
 import { addLifecycleListeners } from "@/store/lifecycleListeners";
+import { addMembershipListeners } from "@/store/membershipListeners";
+import { addMessageListeners } from "@/store/messageListeners";
+import { addNotificationListeners } from "@/store/notificationListeners";
+import { addOutboxListeners } from "@/store/outboxListeners";
+import { addPrivateDataListeners } from "@/store/privateDataListeners";
+import { addPushListeners } from "@/store/pushListeners";
+import { addRealtimeListeners } from "@/store/realtimeListeners";
 import { addSessionListeners } from "@/store/sessionListeners";
 import { addSettingsListeners } from "@/store/settingsListeners";
+import { addUploadListeners } from "@/store/uploadListeners";
 
 /** Registers the side effects of every area. Listeners of one action run in this order. */
 export function addRootListeners(startListening) {
@@ -11,4 +19,12 @@ export function addRootListeners(startListening) {
   addConnectivityListeners(startListening);
   addLifecycleListeners(startListening);
   addCacheListeners(startListening);
+  addMembershipListeners(startListening);
+  addRealtimeListeners(startListening);
+  addMessageListeners(startListening);
+  addOutboxListeners(startListening);
+  addNotificationListeners(startListening);
+  addPushListeners(startListening);
+  addUploadListeners(startListening);
+  addPrivateDataListeners(startListening);
 }

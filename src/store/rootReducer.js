@@ -4,9 +4,14 @@ import { api } from "@/store/api";
 import { connectivitySlice } from "@/store/connectivitySlice";
 import { deepLinkSlice } from "@/store/deepLinkSlice";
 import { jobFiltersSlice } from "@/store/jobFiltersSlice";
+import { notificationPermissionSlice } from "@/store/notificationPermissionSlice";
+import { outboxSlice } from "@/store/outboxSlice";
 import { persistCache, persistSlice } from "@/store/persistence/persistedReducers";
+import { reportDraftsSlice } from "@/store/reportDraftsSlice";
 import { isUserResetAction, sessionSlice } from "@/store/sessionSlice";
 import { settingsSlice } from "@/store/settingsSlice";
+import { uploadsSlice } from "@/store/uploadsSlice";
+import { visibilitySlice } from "@/store/visibilitySlice";
 
 /** Resets `slice` at sign-out and when another user signs in, but not when a session expires. */
 function scopeToUser({ name, reducer }) {
@@ -29,6 +34,11 @@ export function createRootReducer(storage) {
     settings: persist(settingsSlice),
 
     jobFilters: persist(scopeToUser(jobFiltersSlice)),
+    outbox: persist(scopeToUser(outboxSlice)),
+    visibility: visibilitySlice.reducer,
+    notificationPermission: notificationPermissionSlice.reducer,
+    uploads: scopeToUser(uploadsSlice).reducer,
+    reportDrafts: persist(scopeToUser(reportDraftsSlice)),
   });
   return persistCache(rootReducer, { storage, selectUpcomingJobIds: () => [] });
 }

@@ -5,6 +5,7 @@ import {
   accountSuspended,
   profileReceived,
   selectIsSessionActive,
+  selectToken,
   selectUserId,
   sessionActivated,
   sessionExpired,
@@ -36,6 +37,15 @@ function copyProfileToSession({ payload: user }, { dispatch }) {
   if (user.isSuspended) dispatch(accountSuspended());
 }
 
+/**
+ * A reset aborts running mutations, so it waits for them: deleting the account revokes the session
+ * before its own response arrives.
+ */
+async function clearCacheOfExpiredSession(action, { dispatch, getState, pause }) {
+  await pause(Promise.all(dispatch(api.util.getRunningMutationsThunk())));
+  if (!selectToken(getState())) dispatch(api.util.resetApiState());
+}
+
 export function addSessionListeners(startListening) {
   startListening({
     predicate: hasUserChanged,
@@ -50,9 +60,10 @@ export function addSessionListeners(startListening) {
     effect: copyProfileToSession,
   });
   startListening({
-    matcher: isAnyOf(signedOut, sessionExpired, userChanged, isRestoreWithoutToken),
+    matcher: isAnyOf(signedOut, userChanged, isRestoreWithoutToken),
     effect: (action, { dispatch }) => dispatch(api.util.resetApiState()),
   });
+  startListening({ actionCreator: sessionExpired, effect: clearCacheOfExpiredSession });
   startListening({
     matcher: isAnyOf(signedOut, sessionExpired),
     effect: (action, { extra }) => extra.tokenStorage.deleteToken(),

@@ -1,5 +1,5 @@
 import { authApi } from "@/store/authApi";
-import { selectToken, sessionRestored, signedIn, signedOut } from "@/store/sessionSlice";
+import { sessionRestored, signedIn, signedOut } from "@/store/sessionSlice";
 import { usersApi } from "@/store/usersApi";
 import { logger } from "@/utils/logger";
 
@@ -34,10 +34,10 @@ export function signIn({ email, code }) {
 }
 
 export function signOut() {
-  return async (dispatch, getState) => {
+  return async (dispatch) => {
     const result = await dispatch(authApi.endpoints.deleteSession.initiate());
-    // A 401 has cleared the token: the server had already revoked the session.
-    if (result.error && selectToken(getState())) return result;
+    // After a 401 there is nothing left to revoke.
+    if (result.error && result.error.code !== "unauthorized") return result;
     dispatch(signedOut());
     return { data: null };
   };

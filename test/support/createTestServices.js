@@ -1,8 +1,11 @@
+import PlaceholderAdSlot from "@/services/device/PlaceholderAdSlot";
 import { createHttpClient } from "@/services/httpClient";
 
 import DateTimePicker from "../../dev/browser/DateTimePicker";
 import { haptics } from "../../dev/browser/haptics";
+import { createFakeStoreClient } from "../../dev/fakes/createFakeStoreClient";
 import { createId } from "../fixtures/ids";
+import { createMessagingServices } from "./createMessagingServices";
 import {
   createFakeClock,
   createFakeDeepLinks,
@@ -10,6 +13,7 @@ import {
   createMemoryStorage,
   createMemoryTokenStorage,
 } from "./deviceFakes";
+import { createFileServiceFakes } from "./fileServiceFakes";
 
 /** A Monday morning in Turkey. */
 export const TEST_NOW = new Date("2027-01-11T09:00:00+03:00");
@@ -23,18 +27,24 @@ const TEST_CONFIG = {
 
 /** Creates the services of one phone. A restarted app gets the same object, and so its storage. */
 export function createTestServices({ fakeApi, url }) {
+  const clock = createFakeClock(TEST_NOW);
+  const storage = createMemoryStorage();
+
   return {
     config: TEST_CONFIG,
-    clock: createFakeClock(TEST_NOW),
+    clock,
     createUuid: createId,
     DateTimePicker,
     deepLinks: createFakeDeepLinks(url),
-    fileSharing: { shareFile: jest.fn().mockResolvedValue(), deleteCachedFiles: jest.fn() },
     haptics,
     httpClient: createHttpClient({ baseURL: TEST_CONFIG.apiUrl, adapter: fakeApi.adapter }),
     locale: { getLanguageCode: () => "en" },
     network: createFakeNetwork(),
-    storage: createMemoryStorage(),
+    storage,
     tokenStorage: createMemoryTokenStorage(),
+    AdSlot: PlaceholderAdSlot,
+    storeClient: createFakeStoreClient({ storage, clock }),
+    ...createMessagingServices(fakeApi),
+    ...createFileServiceFakes(),
   };
 }

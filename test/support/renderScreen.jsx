@@ -10,7 +10,7 @@ import { startTestStore } from "./startTestStore";
 const Stack = createNativeStackNavigator();
 
 // prettier-ignore
-const ROUTE_NAMES = ["Tabs", "Jobs", "Map", "Calendar", "Messages", "Profile", "SignIn", "SignInCode", "ProfileEdit", "UserProfile", "ReviewList", "Settings", "BlockedUsers", "AccountDeletion", "LegalDocument", "JobDetail", "JobForm", "Rate", "CaseDetails", "Attachments", "Certificate", "CompletionReport", "JobHistory", "Fees", "CalendarItem", "Thread", "NotificationList", "Paywall", "Memberships", "FollowedCities", "CityFeed", "VenuePicker", "JobLocation"];
+const ROUTE_NAMES = ["Tabs", "Jobs", "Map", "Calendar", "Messages", "Profile", "SignIn", "SignInCode", "ProfileEdit", "UserProfile", "ReviewList", "Settings", "BlockedUsers", "AccountDeletion", "LegalDocument", "JobDetail", "JobForm", "Rate", "CaseDetails", "Attachments", "Certificate", "CertificateForm", "CompletionReport", "JobHistory", "Fees", "CalendarItem", "Thread", "NotificationList", "Paywall", "Memberships", "FollowedCities", "CityFeed", "VenuePicker", "JobLocation"];
 
 function BlankScreen() {
   return null;

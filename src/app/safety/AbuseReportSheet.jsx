@@ -1,6 +1,7 @@
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { object, string } from "yup";
 
 import FieldError from "@/components/common/FieldError";
 import OptionRow from "@/components/common/OptionRow";
@@ -12,16 +13,15 @@ import { ABUSE_REPORT_INPUT_LIMITS } from "@/generated/fieldLimits";
 import { useMutationRunner } from "@/hooks/useMutationRunner";
 import { useCreateAbuseReportMutation } from "@/store/safetyApi";
 import { bindField } from "@/utils/bindField";
-import { countCharacters } from "@/utils/turkishText";
+import { buildTextSchema } from "@/utils/textSchema";
 
-const MAX_NOTE_LENGTH = ABUSE_REPORT_INPUT_LIMITS.note.maxLength;
+const NOTE_LIMITS = ABUSE_REPORT_INPUT_LIMITS.note;
 
-function validateReport({ reason, note }, t) {
-  if (!reason) return { reason: t("safety.report.reasonRequired") };
-  if (countCharacters(note.trim()) > MAX_NOTE_LENGTH) {
-    return { note: t("common.validation.tooLong", { max: MAX_NOTE_LENGTH }) };
-  }
-  return {};
+function buildReportSchema(t) {
+  return object({
+    reason: string().required(t("safety.report.reasonRequired")),
+    note: buildTextSchema(NOTE_LIMITS, t),
+  });
 }
 
 export default function AbuseReportSheet({ target, onClose }) {
@@ -40,7 +40,7 @@ export default function AbuseReportSheet({ target, onClose }) {
 
   const formik = useFormik({
     initialValues: { reason: "", note: "" },
-    validate: (values) => validateReport(values, t),
+    validationSchema: () => buildReportSchema(t),
     onSubmit: handleSubmit,
   });
   const reasonField = bindField(formik, "reason");
@@ -67,13 +67,13 @@ export default function AbuseReportSheet({ target, onClose }) {
         label={t("safety.report.note")}
         isOptional
         multiline
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={NOTE_LIMITS.maxLength}
         {...bindField(formik, "note")}
       />
       <PillButton
         label={t("safety.report.submit")}
         isLoading={isRunning}
-        onPress={formik.handleSubmit}
+        onPress={formik.submitForm}
       />
     </Sheet>
   );

@@ -8,6 +8,7 @@ import legal from "./legal.json";
 import map from "./map.json";
 import memberships from "./memberships.json";
 import messages from "./messages.json";
+import navigation from "./navigation.json";
 import notifications from "./notifications.json";
 import profile from "./profile.json";
 import safety from "./safety.json";
@@ -23,6 +24,7 @@ export const turkishTranslation = {
   map,
   memberships,
   messages,
+  navigation,
   notifications,
   profile,
   safety,

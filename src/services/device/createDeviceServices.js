@@ -5,11 +5,16 @@ import { getLocales } from "expo-localization";
 
 import DateTimePicker from "@/services/device/DateTimePicker";
 import { deepLinks } from "@/services/device/deepLinks";
+import { filePicker } from "@/services/device/filePicker";
 import { fileSharing } from "@/services/device/fileSharing";
 import { haptics } from "@/services/device/haptics";
 import { network } from "@/services/device/network";
+import { notifications } from "@/services/device/notifications";
+import { push } from "@/services/device/push";
+import { systemActions } from "@/services/device/systemActions";
 import { tokenStorage } from "@/services/device/tokenStorage";
 import { createHttpClient } from "@/services/httpClient";
+import { createRealtimeClient } from "@/services/realtimeClient";
 
 /** Creates the services that every build on a phone uses. */
 export function createDeviceServices(config) {
@@ -26,5 +31,10 @@ export function createDeviceServices(config) {
     network,
     storage: AsyncStorage,
     tokenStorage,
+    realtime: createRealtimeClient({ url: config.apiUrl }),
+    push,
+    notifications,
+    filePicker,
+    systemActions,
   };
 }

@@ -1,0 +1,7 @@
+export const network = {
+  subscribe(listener) {
+    window.addEventListener("online", () => listener(true));
+    window.addEventListener("offline", () => listener(false));
+    listener(navigator.onLine);
+  },
+};

@@ -1,0 +1,51 @@
+import { useState } from "react";
+
+import SegmentedControl from "@/components/common/SegmentedControl";
+import Sheet from "@/components/common/Sheet";
+import { useServices } from "@/contexts/ServicesContext";
+import { useDisclosure } from "@/hooks/useDisclosure";
+
+import BillingSection from "./BillingSection";
+import DemoUsersSection from "./DemoUsersSection";
+import NotificationsSection from "./NotificationsSection";
+import PanelHandle from "./PanelHandle";
+import SignInCodeSection from "./SignInCodeSection";
+
+const PAGE_OPTIONS = [
+  { value: "signIn", label: "Sign-in" },
+  { value: "fakes", label: "Fakes" },
+];
+
+export default function DeveloperPanel() {
+  const { config } = useServices();
+  const sheet = useDisclosure();
+  const [page, setPage] = useState("signIn");
+
+  return (
+    <>
+      <PanelHandle onPress={sheet.open} />
+      <Sheet
+        isVisible={sheet.isVisible}
+        onClose={sheet.close}
+        title="Developer panel"
+        subtitle={config.apiUrl}
+        isFullHeight
+        header={
+          <SegmentedControl label="Page" options={PAGE_OPTIONS} value={page} onChange={setPage} />
+        }
+      >
+        {page === "signIn" ? (
+          <>
+            <SignInCodeSection />
+            <DemoUsersSection onSignedIn={sheet.close} />
+          </>
+        ) : (
+          <>
+            <BillingSection />
+            <NotificationsSection />
+          </>
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { TAB_SCREENS } from "@/app/navigation/tabScreens";
+import NavigationBarSurface from "@/components/common/NavigationBarSurface";
+import TabButton from "@/components/navigation/TabButton";
+import { useUnreadCounts } from "@/hooks/useUnreadCounts";
+
+export default function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  const unreadCounts = useUnreadCounts();
+
+  function handlePress(route) {
+    navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <NavigationBarSurface>
+      <View role="tablist" className="flex-row px-1" style={{ paddingBottom: insets.bottom }}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            label={t(`navigation.tabs.${route.name}`)}
+            icon={TAB_SCREENS[index].icon}
+            unreadCount={route.name === "Messages" ? unreadCounts.messages : 0}
+            isSelected={index === state.index}
+            onPress={() => handlePress(route)}
+          />
+        ))}
+      </View>
+    </NavigationBarSurface>
+  );
+}

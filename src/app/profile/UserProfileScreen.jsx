@@ -1,0 +1,85 @@
+import { useTranslation } from "react-i18next";
+
+import RecentReviews from "@/app/profile/RecentReviews";
+import { useReviews } from "@/app/profile/useReviews";
+import UnblockButton from "@/app/safety/UnblockButton";
+import { useSafetyActions } from "@/app/safety/useSafetyActions";
+import ActionFooter from "@/components/common/ActionFooter";
+import AppBar from "@/components/common/AppBar";
+import IconButton from "@/components/common/IconButton";
+import MenuSheet from "@/components/common/MenuSheet";
+import NoticeBanner from "@/components/common/NoticeBanner";
+import QueryContent from "@/components/common/QueryContent";
+import Screen from "@/components/common/Screen";
+import ScrollContent from "@/components/common/ScrollContent";
+import SkeletonList from "@/components/common/SkeletonList";
+import ProfileIdentity from "@/components/profile/ProfileIdentity";
+import ProfileStatistics from "@/components/profile/ProfileStatistics";
+import UserFactsCard from "@/components/profile/UserFactsCard";
+import { useDisclosure } from "@/hooks/useDisclosure";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useGetUserQuery } from "@/store/usersApi";
+
+export default function UserProfileScreen({ navigation, route }) {
+  const { userId } = route.params;
+  const { t } = useTranslation();
+  const { formatUserName } = useFormatters();
+  const userQuery = useGetUserQuery(userId);
+  const user = userQuery.currentData;
+  const reviewProps = useReviews(userId);
+  const { menuItems, overlays } = useSafetyActions({ user });
+  const menu = useDisclosure();
+
+  const refetchProfile = () => Promise.all([userQuery.refetch(), reviewProps.query.refetch()]);
+
+  function renderDetails() {
+    if (user.isBlocked) return <NoticeBanner icon="ban" message={t("safety.block.notice")} />;
+    return (
+      <>
+        <UserFactsCard user={user} />
+        <RecentReviews
+          {...reviewProps}
+          onSeeAll={() => navigation.navigate("ReviewList", { userId })}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <AppBar
+        title={t("profile.user.title")}
+        onBack={navigation.goBack}
+        actions={
+          menuItems.length > 0 ? (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t("common.actions.more")}
+              onPress={menu.open}
+            />
+          ) : null
+        }
+      >
+        {user ? <ProfileIdentity user={user} /> : null}
+        {user ? <ProfileStatistics user={user} /> : null}
+      </AppBar>
+      <ScrollContent onRefresh={refetchProfile} hasBottomInset>
+        <QueryContent query={userQuery} skeleton={<SkeletonList />}>
+          {renderDetails}
+        </QueryContent>
+      </ScrollContent>
+      {user?.isBlocked ? (
+        <ActionFooter>
+          <UnblockButton user={user} />
+        </ActionFooter>
+      ) : null}
+      <MenuSheet
+        isVisible={menu.isVisible}
+        onClose={menu.close}
+        title={formatUserName(user)}
+        items={menuItems}
+      />
+      {overlays}
+    </Screen>
+  );
+}
