@@ -90,3 +90,5 @@ components:
   # Socket payloads, which no path refers to.
   schemas:
     JobWatchPayload: { $ref: "openapi/jobs.yaml#/schemas/JobWatchPayload" }
+    MessageSendPayload: { $ref: "openapi/messages.yaml#/schemas/MessageSendPayload" }
+    ThreadRoomPayload: { $ref: "openapi/messages.yaml#/schemas/ThreadRoomPayload" }

@@ -3,20 +3,18 @@ parameters:
   Cursor:
     name: cursor
     in: query
-    allowReserved: true
     description: The `nextCursor` of the previous page.
     schema: { type: string, maxLength: 300 }
-  Limit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 100, default: 20 } }
+  Limit:
+    { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 100, default: 20 } }
   From:
     name: from
     in: query
-    allowReserved: true
     description: Inclusive lower bound of `startAt`.
     schema: { $ref: "#/schemas/Timestamp" }
   To:
     name: to
     in: query
-    allowReserved: true
     description: Exclusive upper bound of `startAt`.
     schema: { $ref: "#/schemas/Timestamp" }
   IdempotencyKey:
@@ -32,11 +30,18 @@ responses:
 
 schemas:
   Id: { type: string, pattern: "^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$" }
-  NullableId: { type: string, nullable: true, pattern: "^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$" }
+  NullableId:
+    { type: string, nullable: true, pattern: "^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$" }
   Timestamp: { type: string, format: date-time }
   NullableTimestamp: { type: string, format: date-time, nullable: true }
   NextCursor: { type: string, nullable: true, description: Null on the last page. }
-  City: { type: string, minLength: 1, maxLength: 40, description: A province name from `GET /provinces`. }
+  City:
+    {
+      type: string,
+      minLength: 1,
+      maxLength: 40,
+      description: A province name from `GET /provinces`.,
+    }
   District: { type: string, minLength: 1, maxLength: 40 }
   Kurus: { type: integer, minimum: 0, maximum: 10000000 }
   Platform: { type: string, enum: [ios, android] }

@@ -6,24 +6,18 @@ paths:
       parameters:
         - name: city
           in: query
-          allowReserved: true
           schema: { $ref: "common.yaml#/schemas/City" }
         - name: district
           in: query
-          allowReserved: true
           schema: { $ref: "common.yaml#/schemas/District" }
         - name: type
           in: query
-          allowReserved: true
           schema: { $ref: "jobSchemas.yaml#/schemas/JobType" }
         - name: q
           in: query
-          allowEmptyValue: true
-          allowReserved: true
           schema: { type: string, maxLength: 100 }
         - name: venueId
           in: query
-          allowReserved: true
           schema: { $ref: "common.yaml#/schemas/Id" }
         - $ref: "common.yaml#/parameters/From"
         - $ref: "common.yaml#/parameters/To"
@@ -56,7 +50,6 @@ paths:
       parameters:
         - name: relation
           in: query
-          allowReserved: true
           schema: { $ref: "jobSchemas.yaml#/schemas/JobRelation" }
         - $ref: "common.yaml#/parameters/Cursor"
         - $ref: "common.yaml#/parameters/Limit"
@@ -96,7 +89,6 @@ paths:
       parameters:
         - name: status
           in: query
-          allowReserved: true
           schema: { $ref: "jobSchemas.yaml#/schemas/ApplicationStatus" }
         - $ref: "common.yaml#/parameters/Cursor"
         - $ref: "common.yaml#/parameters/Limit"

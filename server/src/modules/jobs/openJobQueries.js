@@ -1,0 +1,32 @@
+import sql, { join } from "sql-template-tag";
+import { queryRows } from "../../db/query.js";
+import { createPage, decodeCursor } from "../../http/pagination.js";
+import { buildOpenJobColumnsSql, buildOpenJobFilterSql } from "./jobFragments.js";
+
+/** Returns a page of the open jobs that match every given filter, soonest first. */
+export async function listOpenJobs(database, { viewerId, now, filters }) {
+  const { city, district, type, venueId, from, to, q, cursor, limit } = filters;
+  const after = decodeCursor(cursor, ["timestamp", "uuid"]);
+  const conditions = [
+    buildOpenJobFilterSql({ viewerId, now }),
+    city && sql`jobs.city = ${city}`,
+    district && sql`jobs.district = ${district}`,
+    type && sql`jobs.type = ${type}`,
+    venueId && sql`jobs.venue_id = ${venueId}`,
+    from && sql`jobs.start_at >= ${new Date(from)}`,
+    to && sql`jobs.start_at < ${new Date(to)}`,
+    q && sql`(build_search_query(${q}) IS NULL OR jobs.search_vector @@ build_search_query(${q}))`,
+    after && sql`(jobs.start_at, jobs.id) > (${after[0]}, ${after[1]})`,
+  ].filter(Boolean);
+
+  const rows = await queryRows(
+    database,
+    sql`
+      SELECT ${buildOpenJobColumnsSql({ viewerId, now })}
+      FROM jobs JOIN users AS owner ON owner.id = jobs.owner_id
+      WHERE ${join(conditions, " AND ")}
+      ORDER BY jobs.start_at, jobs.id
+      LIMIT ${limit + 1}`,
+  );
+  return createPage(rows, limit, (job) => [job.startAt, job.id]);
+}

@@ -1,0 +1,110 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { buildJobInput, createOpenJob, fetchJob, getTimeInHours } from "../support/jobFactories.js";
+import { runSweeps } from "../support/tasks.js";
+import { clock, pool } from "../support/testServer.js";
+import { createUsers } from "../support/userFactories.js";
+
+const USER_COUNT = 4;
+const TEST_TIMEOUT_MS = 180_000;
+
+/** Each query selects the rows that violate its invariant. */
+const VIOLATION_QUERIES = {
+  "only open jobs have pending applications": `
+    SELECT FROM applications JOIN jobs ON jobs.id = job_id
+    WHERE applications.status = 'pending' AND jobs.status <> 'open'`,
+  "the assignee holds the accepted application": `
+    SELECT FROM jobs LEFT JOIN applications ON job_id = jobs.id AND applications.status = 'accepted'
+    WHERE jobs.status <> 'cancelled' AND assignee_id IS DISTINCT FROM applicant_id`,
+  "the assignee holds the active assignment": `
+    SELECT FROM jobs LEFT JOIN assignments ON job_id = jobs.id AND ended_at IS NULL
+    WHERE jobs.assignee_id IS DISTINCT FROM assignments.assignee_id`,
+  "the owner has no application": `
+    SELECT FROM applications JOIN jobs ON jobs.id = job_id WHERE applicant_id = owner_id`,
+  "reviews are between the parties of a completed job": `
+    SELECT FROM reviews JOIN jobs ON jobs.id = job_id
+    WHERE status <> 'completed' OR NOT ARRAY[author_id, target_id] <@ ARRAY[owner_id, assignee_id]`,
+  "rating totals equal the reviews": `
+    SELECT FROM users WHERE (rating_sum, rating_count) <> (
+      SELECT coalesce(sum(stars), 0), count(*) FROM reviews WHERE target_id = users.id)`,
+  "job counts equal the completed jobs": `
+    SELECT FROM users WHERE (given_job_count, taken_job_count) <> (
+      SELECT count(*) FILTER (WHERE owner_id = users.id), count(*) FILTER (WHERE assignee_id = users.id)
+      FROM jobs WHERE status = 'completed')`,
+};
+
+async function listViolatedInvariants() {
+  const violatedInvariants = [];
+  for (const [invariant, query] of Object.entries(VIOLATION_QUERIES)) {
+    const { rowCount } = await pool.query(query);
+    if (rowCount > 0) violatedInvariants.push(invariant);
+  }
+  return violatedInvariants;
+}
+
+async function sendAction({ user, job, action, choice }) {
+  if (action === "edit")
+    return user.put(`/jobs/${job.id}`, buildJobInput({ startAt: getTimeInHours(2) }));
+  if (action === "assign") {
+    const { items } = (await user.get(`/jobs/${job.id}/applications`)).body;
+    const applicationId = items[choice % items.length]?.id;
+    return user.post(`/jobs/${job.id}/assign`, { applicationId });
+  }
+
+  const bodies = {
+    unassign: { reason: "other" },
+    "reject-completion": { note: "No record" },
+    rate: { stars: (choice % 5) + 1 },
+  };
+  return user.post(`/jobs/${job.id}/${action}`, bodies[action]);
+}
+
+/** Performs one of the actions that `user` is offered. Cancelling is rare, since it ends a run. */
+async function performRandomAction(user, job, choice) {
+  const { allowedActions } = await fetchJob(user, job);
+  const actions = allowedActions.filter((action) => action !== "cancel" || choice > 950);
+  if (actions.length === 0) return;
+
+  const response = await sendAction({
+    user,
+    job,
+    action: actions[choice % actions.length],
+    choice,
+  });
+  expect(response.status).toBeLessThan(500);
+}
+
+const stepArbitrary = fc.record({ userIndex: fc.nat(USER_COUNT - 1), choice: fc.nat(999) });
+
+/** The steps of one round run concurrently. */
+const roundArbitrary = fc.record({
+  steps: fc.array(fc.noBias(stepArbitrary), { minLength: 1, maxLength: 5 }),
+  elapsedHours: fc.constantFrom(0, 0, 0, 0, 0, 1, 12, 73),
+});
+
+test(
+  "random concurrent actions keep the job, application and rating invariants",
+  async () => {
+    const roundsArbitrary = fc.array(roundArbitrary, { minLength: 12, maxLength: 24 });
+    const property = fc.asyncProperty(roundsArbitrary, async (rounds) => {
+      const users = await createUsers(USER_COUNT);
+      const { job } = await createOpenJob({ owner: users[0] });
+
+      for (const { steps, elapsedHours } of rounds) {
+        await Promise.all(
+          steps.map(({ userIndex, choice }) => performRandomAction(users[userIndex], job, choice)),
+        );
+        clock.advance({ hours: elapsedHours });
+        await runSweeps();
+
+        expect(await listViolatedInvariants()).toEqual([]);
+      }
+    });
+
+    await fc.assert(property, { seed: 1136, numRuns: 30 });
+
+    const { rows } = await pool.query("SELECT count(DISTINCT action) FROM job_events");
+    expect(rows[0].count, "number of distinct actions that the runs reached").toBe(12);
+  },
+  TEST_TIMEOUT_MS,
+);
