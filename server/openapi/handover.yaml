@@ -54,12 +54,19 @@ paths:
       parameters:
         - name: kind
           in: query
-          allowReserved: true
           schema: { $ref: "#/schemas/AttachmentKind" }
       requestBody:
         content:
           multipart/form-data:
-            schema: { type: object, properties: { file: { type: string, format: binary } } }
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, format: binary }
+                fileName:
+                  type: string
+                  maxLength: 200
+                  description: Replaces the name of `file`, which React Native percent-encodes.
       responses:
         "201":
           description: Created
@@ -107,7 +114,6 @@ paths:
       parameters:
         - name: direction
           in: query
-          allowReserved: true
           schema: { $ref: "#/schemas/FeeDirection" }
         - $ref: "common.yaml#/parameters/Cursor"
         - $ref: "common.yaml#/parameters/Limit"
@@ -157,9 +163,22 @@ schemas:
   Attachment:
     type: object
     additionalProperties: false
-    required: [id, uploaderId, kind, fileName, contentType, sizeBytes, createdAt, isShared, canDelete]
+    required:
+      [
+        id,
+        jobId,
+        uploaderId,
+        kind,
+        fileName,
+        contentType,
+        sizeBytes,
+        createdAt,
+        isShared,
+        canDelete,
+      ]
     properties:
       id: { $ref: "common.yaml#/schemas/Id" }
+      jobId: { $ref: "common.yaml#/schemas/Id" }
       uploaderId: { $ref: "common.yaml#/schemas/Id" }
       kind: { $ref: "#/schemas/AttachmentKind" }
       fileName: { type: string }
@@ -187,7 +206,20 @@ schemas:
   Fee:
     type: object
     additionalProperties: false
-    required: [assignmentId, direction, job, counterpart, feeKurus, expensesKurus, claimedAt, paidAt, receivedAt, isSettled, iban]
+    required:
+      [
+        assignmentId,
+        direction,
+        job,
+        counterpart,
+        feeKurus,
+        expensesKurus,
+        claimedAt,
+        paidAt,
+        receivedAt,
+        isSettled,
+        iban,
+      ]
     properties:
       assignmentId: { $ref: "common.yaml#/schemas/Id" }
       direction: { $ref: "#/schemas/FeeDirection" }
