@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import AlarmPresets from "@/app/calendar/AlarmPresets";
+import AlarmRow from "@/app/calendar/AlarmRow";
+import NotificationsDeniedBanner from "@/app/notifications/NotificationsDeniedBanner";
+import AppText from "@/components/common/AppText";
+import Card from "@/components/common/Card";
+import ListRow from "@/components/common/ListRow";
+import SectionHeader from "@/components/common/SectionHeader";
+import { useNow } from "@/contexts/CurrentTimeContext";
+import { CALENDAR_ITEM_LIMITS } from "@/generated/fieldLimits";
+import { useAlarmLabel } from "@/hooks/useAlarmLabel";
+import { useFormatters } from "@/hooks/useFormatters";
+import { selectDefaultReminderMinutes } from "@/store/defaultReminderSlice";
+import { getAlarmTime, isAlarmPending } from "@/utils/alarmSchedule";
+
+const MAX_ALARM_COUNT = CALENDAR_ITEM_LIMITS.alarms.maxItems;
+
+/** Returns why no alarm can be added to `item`, or null if one can. */
+function getUnavailableReason(item, alarmCount, now) {
+  if (item.state !== "active") return item.state;
+  if (new Date(item.startAt) <= now) return "started";
+  return alarmCount >= MAX_ALARM_COUNT ? "limitReached" : null;
+}
+
+export default function AlarmSection({ item }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const getAlarmLabel = useAlarmLabel();
+  const now = useNow();
+  const reminderMinutes = useSelector(selectDefaultReminderMinutes);
+
+  const alarms = item.alarms
+    .filter(({ minutesBefore }) => isAlarmPending(item, minutesBefore, now))
+    .sort((first, second) => second.minutesBefore - first.minutesBefore);
+  const usedOffsets = alarms.map(({ minutesBefore }) => minutesBefore);
+  const hasReminder =
+    isAlarmPending(item, reminderMinutes, now) && !usedOffsets.includes(reminderMinutes);
+  const unavailableReason = getUnavailableReason(item, alarms.length, now);
+  const canRing = isAlarmPending(item, 0, now);
+
+  return (
+    <>
+      <SectionHeader
+        title={t("calendar.alarms.title")}
+        caption={
+          canRing
+            ? t("calendar.alarms.usage", { used: alarms.length, max: MAX_ALARM_COUNT })
+            : undefined
+        }
+      />
+      {canRing ? <NotificationsDeniedBanner message={t("calendar.alarms.denied")} /> : null}
+      <Card variant="list">
+        {hasReminder ? (
+          <ListRow
+            icon="notifications-outline"
+            title={getAlarmLabel(reminderMinutes)}
+            subtitle={`${formatDateTime(getAlarmTime(item, reminderMinutes))} · ${t("calendar.defaultReminder.title")}`}
+          />
+        ) : null}
+        {alarms.map((alarm) => (
+          <AlarmRow key={alarm.id} item={item} alarm={alarm} />
+        ))}
+        {unavailableReason ? (
+          <AppText variant="caption" className="py-3.5">
+            {t(`calendar.alarms.unavailable.${unavailableReason}`, { max: MAX_ALARM_COUNT })}
+          </AppText>
+        ) : (
+          <AlarmPresets item={item} usedOffsets={usedOffsets} />
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import AgendaView from "@/app/calendar/AgendaView";
+import MonthView from "@/app/calendar/MonthView";
+import AppBar from "@/components/common/AppBar";
+import Screen from "@/components/common/Screen";
+import SegmentedControl from "@/components/common/SegmentedControl";
+import { useTodayKey } from "@/contexts/CurrentTimeContext";
+
+const VIEWS = { month: MonthView, agenda: AgendaView };
+
+export default function CalendarScreen({ navigation }) {
+  const { t } = useTranslation();
+  const todayKey = useTodayKey();
+  const [viewName, setViewName] = useState("month");
+  const SelectedView = VIEWS[viewName];
+  const viewOptions = Object.keys(VIEWS).map((value) => ({
+    value,
+    label: t(`calendar.views.${value}`),
+  }));
+
+  const handleItemPress = useCallback(
+    (jobId) => navigation.navigate("CalendarItem", { jobId }),
+    [navigation],
+  );
+
+  return (
+    <Screen>
+      <AppBar
+        variant="large"
+        title={t("calendar.title")}
+        actions={
+          <SegmentedControl
+            label={t("calendar.views.label")}
+            options={viewOptions}
+            value={viewName}
+            onChange={setViewName}
+          />
+        }
+      />
+      {/* The key returns an app that stayed open overnight to the new day. */}
+      <SelectedView
+        key={todayKey}
+        onItemPress={handleItemPress}
+        onBrowseJobs={() => navigation.navigate("Jobs", { segment: "open" })}
+      />
+    </Screen>
+  );
+}

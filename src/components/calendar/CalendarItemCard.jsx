@@ -1,0 +1,75 @@
+import { addMinutes } from "date-fns/addMinutes";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import AppText from "@/components/common/AppText";
+import Badge from "@/components/common/Badge";
+import Card from "@/components/common/Card";
+import { getCalendarAppearance } from "@/styles/calendarAppearance";
+import { getTimeKey } from "@/utils/turkeyTime";
+
+/** Below this window width, in units of unscaled text, the badge moves under the title. */
+const MIN_INLINE_BADGE_WIDTH = 350;
+const TABULAR_DIGITS = { fontVariant: ["tabular-nums"] };
+
+function listDetails({ venueName, state, status, alarms, notes }, t) {
+  const isActive = state === "active";
+  return [
+    venueName,
+    isActive && status === "open" && t("calendar.item.notAssigned"),
+    isActive && alarms.length > 0 && t("calendar.alarms.count", { count: alarms.length }),
+    notes.length > 0 && t("calendar.notes.count", { count: notes.length }),
+  ].filter(Boolean);
+}
+
+/** @param {{ item: import("@/utils/alarmSchedule").CalendarItem, onPress: (jobId: string) => void }} props */
+function CalendarItemCard({ item, onPress }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasInlineBadge = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const { labelKey, tone, markerClassName } = getCalendarAppearance(item);
+  const isActive = item.state === "active";
+  const textColor = isActive ? "foreground" : "foregroundMuted";
+  const startTime = getTimeKey(item.startAt);
+  const endTime = getTimeKey(addMinutes(new Date(item.startAt), item.durationMin));
+  const details = listDetails(item, t);
+
+  return (
+    <Card
+      aria-label={[`${startTime} – ${endTime}`, item.title, t(labelKey), ...details].join(", ")}
+      onPress={() => onPress(item.id)}
+      className="flex-row items-center gap-3"
+    >
+      <View>
+        <AppText weight="semibold" color={textColor} style={TABULAR_DIGITS}>
+          {startTime}
+        </AppText>
+        <AppText variant="caption" style={TABULAR_DIGITS}>
+          {endTime}
+        </AppText>
+      </View>
+      <View className={`w-[3px] self-stretch rounded-full ${markerClassName}`} />
+      <View
+        className={`flex-1 gap-2 ${hasInlineBadge ? "flex-row items-center justify-between" : "items-start"}`}
+      >
+        <View className="max-w-full shrink">
+          <AppText
+            weight="semibold"
+            color={textColor}
+            numberOfLines={2}
+            className={isActive ? "no-underline" : "line-through"}
+          >
+            {item.title}
+          </AppText>
+          <AppText variant="caption" numberOfLines={2}>
+            {details.join(" · ")}
+          </AppText>
+        </View>
+        <Badge label={t(labelKey)} tone={tone} />
+      </View>
+    </Card>
+  );
+}
+
+export default memo(CalendarItemCard);
