@@ -1,4 +1,3 @@
-import { addMonths } from "date-fns/addMonths";
 import { ApiError } from "../src/http/apiError.js";
 import { findProduct } from "../src/modules/memberships/productCatalog.js";
 
@@ -17,7 +16,8 @@ function createFakeValidator(platform) {
       if (!product) throw new ApiError("receipt_invalid");
 
       const purchasedAt = new Date(Number(epochMilliseconds));
-      const expiresAt = addMonths(purchasedAt, product.termMonths);
+      const expiresAt = new Date(purchasedAt);
+      expiresAt.setUTCMonth(expiresAt.getUTCMonth() + product.termMonths);
       return {
         platform,
         storeId: receipt,
