@@ -1,4 +1,5 @@
 import { memo } from "react";
+import isEqual from "react-fast-compare";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
@@ -66,4 +67,5 @@ function ThreadRow({ thread, previewKind, previewText = "", onPress }) {
   );
 }
 
-export default memo(ThreadRow);
+// RTK Query replaces every thread object whose index changes, so props are compared by value.
+export default memo(ThreadRow, isEqual);

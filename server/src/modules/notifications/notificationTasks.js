@@ -13,10 +13,12 @@ export async function emitNotification({ realtime }, { userIds, type, jobId }) {
 
 export async function pushNotification(dependencies, { userIds, type, jobId }) {
   const job = await getJobForNotification(dependencies.pool, jobId);
+  // A received review is shown on the profile, not on its job.
+  const url = type === "review_received" ? "yerime://profile" : buildJobUrl(jobId);
   await sendPush(dependencies, {
     userIds,
     collapseId: `${type}:${jobId}`,
-    data: { type, jobId, url: buildJobUrl(jobId) },
+    data: { type, jobId, url },
     buildText: (language) => ({
       title: NOTIFICATION_TITLES[type][language],
       body: describeJob(job, language),

@@ -1,0 +1,137 @@
+import { waitFor } from "@testing-library/react-native";
+
+import { messagesApi, selectListedThreads } from "@/store/messagesApi";
+import { selectHasSessionExpired } from "@/store/sessionSlice";
+import { signOut } from "@/store/sessionThunks";
+
+import { buildMessage, buildMessages, buildThread } from "../fixtures/messages";
+import { CURRENT_USER_ID } from "../fixtures/users";
+import { startTestStore, TEST_TOKEN, waitForState } from "../support/startTestStore";
+
+const { listMessages } = messagesApi.endpoints;
+
+/** Starts a store that has cached one thread with one unread message. */
+async function startWithCachedThread() {
+  const thread = buildThread({ unreadCount: 1 });
+  const messages = buildMessages(thread, 1);
+  const app = await startTestStore({ state: { threads: [thread], messages } });
+  const selectMessages = listMessages.select(thread.id);
+  await waitForState(app.store, (state) => selectMessages(state).isSuccess);
+
+  return {
+    ...app,
+    thread,
+    socketServer: app.services.socketServer,
+    storeNextMessage() {
+      messages.push(buildMessage(thread, { sequence: messages.length + 1 }));
+      return messages.at(-1);
+    },
+    getCachedSequences: () =>
+      selectMessages(app.store.getState()).data?.pages[0].items.map(({ sequence }) => sequence),
+    getCachedThreads: () => selectListedThreads(app.store.getState()),
+  };
+}
+
+describe("the socket", () => {
+  test("connects with the session token", async () => {
+    const { socketServer } = await startWithCachedThread();
+
+    expect(socketServer.getSocket()).toMatchObject({ connected: true, token: TEST_TOKEN });
+  });
+
+  test("closes at sign-out", async () => {
+    const { store, socketServer } = await startWithCachedThread();
+
+    await store.dispatch(signOut());
+
+    expect(socketServer.getSocket().connected).toBe(false);
+  });
+
+  test.each([
+    [{ code: "unauthorized" }, true],
+    [undefined, false],
+  ])(
+    "after a handshake error with the problem %j, the session has expired: %s",
+    async (problem, hasExpired) => {
+      const { store, socketServer } = await startWithCachedThread();
+
+      socketServer.emit("connect_error", { data: problem });
+
+      expect(selectHasSessionExpired(store.getState())).toBe(hasExpired);
+    },
+  );
+});
+
+test("applies a message that is reported twice once", async () => {
+  const { socketServer, storeNextMessage, getCachedSequences, getCachedThreads } =
+    await startWithCachedThread();
+  const message = storeNextMessage();
+
+  socketServer.emit("message:new", message);
+  socketServer.emit("message:new", message);
+
+  expect(getCachedSequences()).toEqual([2, 1]);
+  expect(getCachedThreads()).toMatchObject([{ unreadCount: 2, lastMessage: message }]);
+});
+
+test("fetches the message that a gap in the sequence reveals", async () => {
+  const { socketServer, storeNextMessage, getCachedSequences } = await startWithCachedThread();
+  storeNextMessage();
+
+  socketServer.emit("message:new", storeNextMessage());
+
+  await waitFor(() => expect(getCachedSequences()).toEqual([3, 2, 1]));
+});
+
+test("fetches missed messages when the socket reconnects", async () => {
+  const { socketServer, storeNextMessage, getCachedSequences } = await startWithCachedThread();
+  socketServer.getSocket().disconnect("transport close");
+  storeNextMessage();
+
+  socketServer.getSocket().connect();
+
+  await waitFor(() => expect(getCachedSequences()).toEqual([2, 1]));
+});
+
+test("keeps a message that arrives before an older response", async () => {
+  const { fakeApi, store, thread, socketServer, storeNextMessage, getCachedSequences } =
+    await startWithCachedThread();
+  const stalePage = { items: [...fakeApi.state.messages], nextCursor: null };
+  fakeApi.setHandler("GET /threads/{id}/messages", () => {
+    socketServer.emit("message:new", storeNextMessage());
+    return stalePage;
+  });
+
+  await store.dispatch(listMessages.initiate(thread.id, { forceRefetch: true }));
+
+  await waitFor(() => expect(getCachedSequences()).toEqual([2, 1]));
+});
+
+test("lists a thread that was created after connecting", async () => {
+  const { fakeApi, socketServer, getCachedThreads } = await startWithCachedThread();
+  const newThread = buildThread();
+  const message = buildMessage(newThread);
+  fakeApi.state.threads.push(newThread);
+  fakeApi.state.messages.push(message);
+
+  socketServer.emit("message:new", message);
+
+  await waitFor(() => expect(getCachedThreads()).toHaveLength(2));
+});
+
+test("clears the unread count of a thread that was read on another device", async () => {
+  const { thread, socketServer, getCachedThreads } = await startWithCachedThread();
+
+  socketServer.emit("thread:read", { threadId: thread.id, userId: CURRENT_USER_ID, sequence: 1 });
+
+  expect(getCachedThreads()).toMatchObject([{ unreadCount: 0 }]);
+});
+
+test("keeps no thread or message after sign-out", async () => {
+  const { store, getCachedSequences, getCachedThreads } = await startWithCachedThread();
+
+  await store.dispatch(signOut());
+
+  expect(getCachedThreads()).toEqual([]);
+  expect(getCachedSequences()).toBeUndefined();
+});
