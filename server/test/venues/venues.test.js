@@ -1,4 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
+import { createAssignedJob, createOpenJob } from "../support/jobFactories.js";
 import { logEntries, pool } from "../support/testServer.js";
 import { createUser, createUsers } from "../support/userFactories.js";
 import { createVenue, startPresence } from "../support/venueFactories.js";
@@ -115,5 +117,24 @@ describe("GET /venues by name", () => {
 
   test.each(["izmir", "%", "' & !"])("finds nothing by %s", async (q) => {
     expect(await listVenues({ q })).toEqual([]);
+  });
+});
+
+describe("GET /venues/:id", () => {
+  test("counts only the open jobs that are linked to the venue", async () => {
+    const venue = await createVenue();
+    await createOpenJob({ venueId: venue.id });
+    await createAssignedJob({ venueId: venue.id });
+    await createOpenJob();
+
+    const response = await viewer.get(`/venues/${venue.id}`);
+
+    expect(response.body).toEqual({ ...venue, presenceCount: 0, openJobCount: 1 });
+  });
+
+  test("returns 404 for an unknown venue", async () => {
+    const response = await viewer.get(`/venues/${randomUUID()}`);
+
+    expect(response.status).toBe(404);
   });
 });

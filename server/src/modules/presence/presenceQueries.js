@@ -1,18 +1,20 @@
 import sql, { empty } from "sql-template-tag";
 import { queryRow, queryRows } from "../../db/query.js";
 import { createPage, decodeCursor } from "../../http/pagination.js";
-import { buildVisibilitySql } from "../safety/visibility.js";
+import { buildHiddenUserIdsSql } from "../safety/visibility.js";
 import { buildUserSummarySql } from "../users/userFragments.js";
 
 const PRESENCE_COLUMNS = sql`
   user_id AS "userId", venue_id AS "venueId", lat, lng, expires_at AS "expiresAt",
   (SELECT name FROM venues WHERE id = venue_id) AS "venueName"`;
 
-/** A FROM item: the unexpired `presences` that `viewerId` can see, joined with their `users`. */
+/** A FROM item named `presences`: the unexpired ones that `viewerId` can see. */
 export function buildVisiblePresencesSql({ viewerId, now }) {
-  return sql`
-    presences JOIN users ON users.id = presences.user_id AND presences.expires_at > ${now}
-      AND ${buildVisibilitySql(viewerId, "users")}`;
+  // NOT IN hashes the hidden ids once per statement, so a count reads only the presences index.
+  return sql`(
+    SELECT * FROM presences
+    WHERE expires_at > ${now} AND user_id NOT IN (${buildHiddenUserIdsSql(viewerId)})
+  ) AS presences`;
 }
 
 /** Lists the users present at `venueId`, those who stay longest first. */
@@ -24,6 +26,7 @@ export async function listVenuePresences(database, { venueId, viewerId, now, cur
       SELECT user_id AS "userId", ${buildUserSummarySql("users")} AS "user",
         expires_at AS "expiresAt"
       FROM ${buildVisiblePresencesSql({ viewerId, now })}
+      JOIN users ON users.id = user_id
       WHERE venue_id = ${venueId}
         ${after ? sql`AND (expires_at, user_id) < (${after[0]}, ${after[1]})` : empty}
       ORDER BY expires_at DESC, user_id DESC

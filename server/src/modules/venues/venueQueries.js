@@ -1,8 +1,8 @@
 import sql, { empty, join } from "sql-template-tag";
 import { queryRow, queryRows } from "../../db/query.js";
 import { ApiError } from "../../http/apiError.js";
+import { buildOpenJobFilterSql } from "../jobs/jobFragments.js";
 import { buildVisiblePresencesSql } from "../presence/presenceQueries.js";
-import { buildVisibilitySql } from "../safety/visibility.js";
 import { buildUserSummarySql } from "../users/userFragments.js";
 
 const PRESENT_USER_LIMIT = 6;
@@ -27,6 +27,7 @@ function buildPresentUsersSql(viewer) {
   return sql`
     array(
       SELECT ${buildUserSummarySql("users")} FROM ${buildVisiblePresencesSql(viewer)}
+      JOIN users ON users.id = user_id
       WHERE venue_id = venues.id
       ORDER BY expires_at DESC, user_id DESC
       LIMIT ${PRESENT_USER_LIMIT}
@@ -55,7 +56,7 @@ function buildPartitionSql(bounds) {
 
 function buildRankedVenuesSql({ filter, limit, viewer }) {
   return sql`
-    WITH presence_counts AS (
+    WITH presence_counts AS MATERIALIZED (
       SELECT venue_id AS id, count(*) FROM ${buildVisiblePresencesSql(viewer)}
       JOIN venues ON venues.id = venue_id
       WHERE ${buildFilterSql(filter)}
@@ -104,21 +105,19 @@ export function listVenues(database, options) {
  *
  * @throws {ApiError} `not_found`
  */
-export async function getVenueDetail(database, { venueId, viewerId, now }) {
-  const venue = await getVenue(database, venueId);
-  const counts = await queryRow(
+export async function getVenueDetail(database, { venueId, ...viewer }) {
+  const venue = await queryRow(
     database,
     sql`
-      SELECT ${buildPresenceCountSql({ viewerId, now })} AS "presenceCount", (
-        SELECT count(*) FROM jobs
-        JOIN users ON users.id = owner_id
-        WHERE venue_id = venues.id AND status = 'open' AND expires_at > ${now}
-          AND ${buildVisibilitySql(viewerId, "users")}
+      SELECT id, kind, name, lat, lng, ${buildPresenceCountSql(viewer)} AS "presenceCount", (
+        SELECT count(*) FROM jobs JOIN users AS owner ON owner.id = jobs.owner_id
+        WHERE jobs.venue_id = venues.id AND ${buildOpenJobFilterSql(viewer)}
       ) AS "openJobCount"
       FROM venues
       WHERE id = ${venueId}`,
   );
-  return { ...venue, ...counts };
+  if (!venue) throw new ApiError("not_found");
+  return venue;
 }
 
 /** @throws {ApiError} `not_found` */
