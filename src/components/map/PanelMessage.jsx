@@ -1,0 +1,22 @@
+import { View } from "react-native";
+
+import AppText from "@/components/common/AppText";
+import IconTile from "@/components/common/IconTile";
+
+/** An empty or error state that fits the half-height map sheet. */
+export default function PanelMessage({ icon, title, message, children }) {
+  return (
+    <View className="items-center gap-2 px-4 py-4">
+      <IconTile icon={icon} />
+      <View className="max-w-full">
+        <AppText variant="heading" className="text-center">
+          {title}
+        </AppText>
+        <AppText variant="caption" className="text-center">
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
