@@ -16,7 +16,7 @@ export function getJobChangeTags(jobId) {
 }
 
 /** Writes the job in a mutation's response to the cache, so no stale action stays on screen. */
-async function cacheReturnedJob({ jobId }, { dispatch, queryFulfilled }) {
+export async function cacheReturnedJob({ jobId }, { dispatch, queryFulfilled }) {
   try {
     const { data: job } = await queryFulfilled;
     dispatch(api.util.updateQueryData("getJob", jobId, () => job));

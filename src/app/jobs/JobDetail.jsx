@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { useDispatch } from "react-redux";
+
+import { useHandoverActions } from "@/app/handover/useHandoverActions";
+import JobBarActions from "@/app/jobs/JobBarActions";
+import JobSections from "@/app/jobs/JobSections";
+import { useJobActions } from "@/app/jobs/useJobActions";
+import AppBar from "@/components/common/AppBar";
+import Card from "@/components/common/Card";
+import Screen from "@/components/common/Screen";
+import ScrollContent from "@/components/common/ScrollContent";
+import JobActionFooter from "@/components/jobs/JobActionFooter";
+import JobHeadline from "@/components/jobs/JobHeadline";
+import { jobsApi } from "@/store/jobsApi";
+import { getFooterButtons } from "@/utils/jobFooterButtons";
+
+/** Below this window height, in points at the default text size, the headline scrolls away. */
+const MIN_HEIGHT_FOR_PINNED_HEADLINE = 640;
+
+export default function JobDetail({ job, onRefresh }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { height, fontScale } = useWindowDimensions();
+  const jobActions = useJobActions(job);
+  const handover = useHandoverActions(job);
+
+  const actions = { ...jobActions.actions, ...handover.actions };
+  const buttons = getFooterButtons(job).map((button) => ({ ...button, ...actions[button.name] }));
+  const isHeadlinePinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_HEADLINE;
+
+  function handleRefresh() {
+    dispatch(jobsApi.util.invalidateTags([{ type: "Application", id: job.id }]));
+    return onRefresh();
+  }
+
+  return (
+    <Screen>
+      <AppBar
+        title={t("jobs.detail.title")}
+        onBack={navigation.goBack}
+        actions={
+          <JobBarActions
+            job={job}
+            postAgainAction={actions.postAgain}
+            handoverItems={handover.menuItems}
+          />
+        }
+      >
+        {isHeadlinePinned && <JobHeadline job={job} />}
+      </AppBar>
+
+      <ScrollContent onRefresh={handleRefresh} hasBottomInset={buttons.length === 0}>
+        {!isHeadlinePinned && (
+          <Card>
+            <JobHeadline job={job} />
+          </Card>
+        )}
+        <JobSections job={job} />
+      </ScrollContent>
+
+      {buttons.length > 0 && (
+        <JobActionFooter buttons={buttons} autoCompleteAt={job.autoCompleteAt} />
+      )}
+      {jobActions.overlays}
+      {handover.overlays}
+    </Screen>
+  );
+}

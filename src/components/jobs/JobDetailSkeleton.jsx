@@ -1,0 +1,44 @@
+import { View } from "react-native";
+
+import Card from "@/components/common/Card";
+import NavigationBarSurface from "@/components/common/NavigationBarSurface";
+import Skeleton from "@/components/common/Skeleton";
+import SkeletonGroup from "@/components/common/SkeletonGroup";
+
+function RowSkeleton() {
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <Skeleton className="h-10 w-10" />
+      <View className="flex-1 gap-2.5">
+        <Skeleton className="h-3.5 w-3/4" />
+        <Skeleton className="h-3 w-2/5" />
+      </View>
+    </View>
+  );
+}
+
+export default function JobDetailSkeleton() {
+  return (
+    <>
+      <NavigationBarSurface className="gap-3 px-4 pb-4">
+        <Skeleton className="h-6 w-36" />
+        <Skeleton className="h-[18px] w-3/5" />
+        <Skeleton className="h-[18px] w-2/5" />
+      </NavigationBarSurface>
+      <SkeletonGroup className="gap-3 px-4 pt-3">
+        <Card variant="list">
+          <RowSkeleton />
+          <RowSkeleton />
+        </Card>
+        <Card className="gap-3">
+          <Skeleton className="h-4 w-1/3" />
+          <Skeleton className="h-3.5 w-full" />
+          <Skeleton className="h-3.5 w-4/5" />
+        </Card>
+        <Card variant="list">
+          <RowSkeleton />
+        </Card>
+      </SkeletonGroup>
+    </>
+  );
+}

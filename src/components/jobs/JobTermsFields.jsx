@@ -1,0 +1,46 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import TextField from "@/components/common/TextField";
+import FieldRow from "@/components/jobs/FieldRow";
+import { useFormatters } from "@/hooks/useFormatters";
+import { bindField } from "@/utils/bindField";
+import { parseFee } from "@/utils/feeParser";
+
+/** The duration and fee of the job form. */
+export default function JobTermsFields({ formik }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const feeInputRef = useRef(null);
+
+  /** Rewrites the fee in the standard format, which shows how its separators were read. */
+  function handleFeeBlur() {
+    const feeKurus = parseFee(formik.values.fee);
+    formik.setFieldTouched("fee");
+    if (feeKurus !== null) formik.setFieldValue("fee", formatAmount(feeKurus));
+  }
+
+  return (
+    <FieldRow>
+      <TextField
+        {...bindField(formik, "duration")}
+        label={t("jobs.form.duration")}
+        suffix={t("jobs.form.minutesUnit")}
+        inputMode="numeric"
+        returnKeyType="next"
+        submitBehavior="submit"
+        selectTextOnFocus
+        onSubmitEditing={() => feeInputRef.current.focus()}
+      />
+      <TextField
+        {...bindField(formik, "fee")}
+        ref={feeInputRef}
+        label={t("jobs.form.fee")}
+        suffix="₺"
+        inputMode="decimal"
+        returnKeyType="done"
+        onBlur={handleFeeBlur}
+      />
+    </FieldRow>
+  );
+}
