@@ -6,6 +6,7 @@ import { connectPool } from "../src/db/pool.js";
 import { createLogger } from "../src/logger.js";
 import { createAdjustableClock } from "./adjustableClock.js";
 import { createDatabase } from "./databaseAdministration.js";
+import { renewDemoPresences } from "./demo/demoVenues.js";
 import { seedDemoData } from "./demo/seedDemoData.js";
 import { createDevelopmentRouter } from "./developmentRoutes.js";
 import { DEVELOPMENT_SETTINGS } from "./developmentSettings.js";
@@ -60,7 +61,10 @@ export async function startDevServer({ environment, shouldSeed, onMail }) {
     receiptValidators: createFakeReceiptValidators(),
   };
   const server = createServer(dependencies, { createMiddleware });
-  if (shouldSeed) await seedDemoData(server.dependencies);
+  if (shouldSeed) {
+    await seedDemoData(server.dependencies);
+    await renewDemoPresences(server.dependencies);
+  }
 
   const url = await server.listen();
   server.startTasks();

@@ -34,7 +34,7 @@ CREATE TABLE users (
 CREATE UNIQUE INDEX users_verified_bar_registry_no_key
 ON users (bar_city, is_second_bar, ltrim(bar_registry_no, '0')) WHERE verified_at IS NOT NULL;
 
-CREATE INDEX ON users (suspended_at) WHERE suspended_at IS NOT NULL;
+CREATE INDEX ON users (id) WHERE suspended_at IS NOT NULL OR deleted_at IS NOT NULL;
 
 -- A trigger, because operators also correct profiles in SQL.
 CREATE FUNCTION clear_user_verification() RETURNS trigger LANGUAGE plpgsql AS $$

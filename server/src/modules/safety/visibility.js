@@ -2,20 +2,24 @@ import sql, { raw } from "sql-template-tag";
 import { queryRow } from "../../db/query.js";
 
 /**
- * The one rule for who may see whom: the `users` row `userAlias` is neither suspended nor deleted,
- * and neither that user nor the viewer has blocked the other.
+ * The one rule for who may see whom. Selects the ids of the users hidden from `viewerId`: those who
+ * are suspended or deleted, those whom the viewer has blocked, and those who have blocked the viewer.
  *
  * @param {string | import("sql-template-tag").Sql} viewerId An id, or an expression that gives one.
- * @param {string} userAlias
  */
+export function buildHiddenUserIdsSql(viewerId) {
+  return sql`
+    SELECT id FROM users AS inactive_users WHERE suspended_at IS NOT NULL OR deleted_at IS NOT NULL
+    UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}`;
+}
+
+/** True if `viewerId` may see the `users` row aliased `userAlias`. */
 export function buildVisibilitySql(viewerId, userAlias) {
-  const user = raw(userAlias);
-  return sql`(
-    ${user}.suspended_at IS NULL
-    AND ${user}.deleted_at IS NULL
-    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = ${user}.id)
-    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${user}.id AND blocked_id = ${viewerId})
-  )`;
+  return sql`(NOT EXISTS (
+    SELECT FROM (${buildHiddenUserIdsSql(viewerId)}) AS hidden_users
+    WHERE hidden_users.id = ${raw(userAlias)}.id
+  ))`;
 }
 
 export async function canSeeUser(database, viewerId, userId) {
