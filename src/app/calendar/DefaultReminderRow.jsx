@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
-import ListRow from "@/components/common/ListRow";
-import OptionSheet from "@/components/common/OptionSheet";
+import ChoiceRow from "@/components/settings/ChoiceRow";
 import { useAlarmLabel } from "@/hooks/useAlarmLabel";
-import { useDisclosure } from "@/hooks/useDisclosure";
 import { defaultReminderChanged, selectDefaultReminderMinutes } from "@/store/defaultReminderSlice";
 import { ALARM_PRESET_MINUTES } from "@/utils/alarmSchedule";
 
@@ -13,31 +11,19 @@ export default function DefaultReminderRow() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const getAlarmLabel = useAlarmLabel();
-  const sheet = useDisclosure();
   const minutesBefore = useSelector(selectDefaultReminderMinutes);
-
-  const getLabel = (value) =>
-    value === null ? t("calendar.defaultReminder.off") : getAlarmLabel(value);
+  const options = [
+    ...ALARM_PRESET_MINUTES.map((value) => ({ value, label: getAlarmLabel(value) })),
+    { value: null, label: t("calendar.defaultReminder.off") },
+  ];
 
   return (
-    <>
-      <ListRow
-        icon="alarm-outline"
-        title={t("calendar.defaultReminder.title")}
-        subtitle={getLabel(minutesBefore)}
-        onPress={sheet.open}
-      />
-      <OptionSheet
-        isVisible={sheet.isVisible}
-        onClose={sheet.close}
-        title={t("calendar.defaultReminder.title")}
-        options={[...ALARM_PRESET_MINUTES, null].map((value) => ({
-          value,
-          label: getLabel(value),
-        }))}
-        value={minutesBefore}
-        onChange={(value) => dispatch(defaultReminderChanged(value))}
-      />
-    </>
+    <ChoiceRow
+      icon="alarm-outline"
+      title={t("calendar.defaultReminder.title")}
+      options={options}
+      value={minutesBefore}
+      onChange={(value) => dispatch(defaultReminderChanged(value))}
+    />
   );
 }
