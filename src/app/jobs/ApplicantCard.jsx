@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import isEqual from "react-fast-compare";
 import { useTranslation } from "react-i18next";
 
 import AssignDialog from "@/app/jobs/AssignDialog";
@@ -64,4 +65,4 @@ function ApplicantCard({ application, canAssign, hasOtherApplicants }) {
   );
 }
 
-export default memo(ApplicantCard);
+export default memo(ApplicantCard, isEqual);

@@ -19,6 +19,9 @@ import { getFooterButtons } from "@/utils/jobFooterButtons";
 /** Below this window height, in points at the default text size, the headline scrolls away. */
 const MIN_HEIGHT_FOR_PINNED_HEADLINE = 640;
 
+/** The data that sections load apart from the job. */
+const SECTION_TAG_TYPES = ["Application", "Attachment", "CaseDetails"];
+
 export default function JobDetail({ job, onRefresh }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -31,9 +34,11 @@ export default function JobDetail({ job, onRefresh }) {
   const buttons = getFooterButtons(job).map((button) => ({ ...button, ...actions[button.name] }));
   const isHeadlinePinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_HEADLINE;
 
-  function handleRefresh() {
-    dispatch(jobsApi.util.invalidateTags([{ type: "Application", id: job.id }]));
-    return onRefresh();
+  async function handleRefresh() {
+    const { isSuccess } = await onRefresh();
+    // Invalidation deletes the entries that are off screen, which offline use still needs.
+    if (!isSuccess) return;
+    dispatch(jobsApi.util.invalidateTags(SECTION_TAG_TYPES.map((type) => ({ type, id: job.id }))));
   }
 
   return (

@@ -1,4 +1,5 @@
 import { memo } from "react";
+import isEqual from "react-fast-compare";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -83,4 +84,5 @@ function getApplicantCountText({ applicantCount, role }, t) {
   return role === "owner" ? t("jobs.card.noApplicants") : t("jobs.card.beFirst");
 }
 
-export default memo(JobCard);
+// A refetch replaces the object of every job whose index changed, so props are compared by value.
+export default memo(JobCard, isEqual);

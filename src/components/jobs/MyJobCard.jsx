@@ -1,4 +1,5 @@
 import { memo } from "react";
+import isEqual from "react-fast-compare";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -59,4 +60,4 @@ function MyJobCard({ job, onPress }) {
   );
 }
 
-export default memo(MyJobCard);
+export default memo(MyJobCard, isEqual);
