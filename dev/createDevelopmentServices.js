@@ -38,7 +38,7 @@ export function createDevelopmentServices() {
 
   return {
     ...deviceServices,
-    ...(IS_BROWSER ? createBrowserServices(deviceServices) : {}),
+    ...(IS_BROWSER ? createBrowserServices() : {}),
     AdSlot: FakeAdSlot,
     storeClient: createFakeStoreClient(deviceServices),
     push: createPollingPush(deviceServices),

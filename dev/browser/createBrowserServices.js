@@ -1,8 +1,11 @@
+import { createBrowserAlarms } from "./alarms";
 import DateTimePicker from "./DateTimePicker";
 import { deepLinks } from "./deepLinks";
 import { filePicker } from "./filePicker";
 import { fileSharing } from "./fileSharing";
 import { haptics } from "./haptics";
+import { createBrowserLocation } from "./location";
+import MapView from "./MapView";
 import { network } from "./network";
 import { createBrowserNotifications } from "./notifications";
 import { systemActions } from "./systemActions";
@@ -10,6 +13,8 @@ import { tokenStorage } from "./tokenStorage";
 
 /** Stand-ins for the native modules that a browser lacks. */
 export function createBrowserServices() {
+  const notifications = createBrowserNotifications();
+
   return {
     DateTimePicker,
     deepLinks,
@@ -17,8 +22,11 @@ export function createBrowserServices() {
     haptics,
     network,
     tokenStorage,
-    notifications: createBrowserNotifications(),
+    notifications,
     filePicker,
     systemActions,
+    alarms: createBrowserAlarms(notifications),
+    location: createBrowserLocation(),
+    MapView,
   };
 }

@@ -7,6 +7,7 @@ import { useDisclosure } from "@/hooks/useDisclosure";
 
 import BillingSection from "./BillingSection";
 import DemoUsersSection from "./DemoUsersSection";
+import LocationSection from "./LocationSection";
 import NotificationsSection from "./NotificationsSection";
 import PanelHandle from "./PanelHandle";
 import SignInCodeSection from "./SignInCodeSection";
@@ -42,6 +43,7 @@ export default function DeveloperPanel() {
         ) : (
           <>
             <BillingSection />
+            <LocationSection />
             <NotificationsSection />
           </>
         )}

@@ -1,9 +1,11 @@
 import { addCacheListeners } from "@/store/cacheListeners";
+import { addCalendarListeners } from "@/store/calendarListeners";
 import { addConnectivityListeners } from "@/store/connectivityListeners";
 import { addLifecycleListeners } from "@/store/lifecycleListeners";
 import { addMembershipListeners } from "@/store/membershipListeners";
 import { addMessageListeners } from "@/store/messageListeners";
 import { addNotificationListeners } from "@/store/notificationListeners";
+import { addOfflineJobListeners } from "@/store/offlineJobs";
 import { addOutboxListeners } from "@/store/outboxListeners";
 import { addPrivateDataListeners } from "@/store/privateDataListeners";
 import { addPushListeners } from "@/store/pushListeners";
@@ -25,6 +27,8 @@ export function addRootListeners(startListening) {
   addOutboxListeners(startListening);
   addNotificationListeners(startListening);
   addPushListeners(startListening);
+  addCalendarListeners(startListening);
+  addOfflineJobListeners(startListening);
   addUploadListeners(startListening);
   addPrivateDataListeners(startListening);
 }

@@ -3,13 +3,16 @@ import { combineReducers } from "@reduxjs/toolkit";
 import { api } from "@/store/api";
 import { connectivitySlice } from "@/store/connectivitySlice";
 import { deepLinkSlice } from "@/store/deepLinkSlice";
+import { defaultReminderSlice } from "@/store/defaultReminderSlice";
 import { jobFiltersSlice } from "@/store/jobFiltersSlice";
+import { locationPermissionSlice } from "@/store/locationPermissionSlice";
 import { notificationPermissionSlice } from "@/store/notificationPermissionSlice";
 import { outboxSlice } from "@/store/outboxSlice";
 import { persistCache, persistSlice } from "@/store/persistence/persistedReducers";
 import { reportDraftsSlice } from "@/store/reportDraftsSlice";
 import { isUserResetAction, sessionSlice } from "@/store/sessionSlice";
 import { settingsSlice } from "@/store/settingsSlice";
+import { upcomingJobsSlice } from "@/store/upcomingJobsSlice";
 import { uploadsSlice } from "@/store/uploadsSlice";
 import { visibilitySlice } from "@/store/visibilitySlice";
 
@@ -39,6 +42,9 @@ export function createRootReducer(storage) {
     notificationPermission: notificationPermissionSlice.reducer,
     uploads: scopeToUser(uploadsSlice).reducer,
     reportDrafts: persist(scopeToUser(reportDraftsSlice)),
+    upcomingJobs: persist(scopeToUser(upcomingJobsSlice)),
+    defaultReminder: persist(scopeToUser(defaultReminderSlice)),
+    locationPermission: locationPermissionSlice.reducer,
   });
-  return persistCache(rootReducer, { storage, selectUpcomingJobIds: () => [] });
+  return persistCache(rootReducer, storage);
 }

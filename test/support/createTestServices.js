@@ -4,6 +4,8 @@ import { createHttpClient } from "@/services/httpClient";
 import DateTimePicker from "../../dev/browser/DateTimePicker";
 import { haptics } from "../../dev/browser/haptics";
 import { createFakeStoreClient } from "../../dev/fakes/createFakeStoreClient";
+import { createFakeAlarms } from "../../dev/fakes/fakeAlarms";
+import { createFakeLocation } from "../../dev/fakes/fakeLocation";
 import { createId } from "../fixtures/ids";
 import { createMessagingServices } from "./createMessagingServices";
 import {
@@ -13,6 +15,7 @@ import {
   createMemoryStorage,
   createMemoryTokenStorage,
 } from "./deviceFakes";
+import FakeMapView from "./FakeMapView";
 import { createFileServiceFakes } from "./fileServiceFakes";
 
 /** A Monday morning in Turkey. */
@@ -46,5 +49,8 @@ export function createTestServices({ fakeApi, url }) {
     storeClient: createFakeStoreClient({ storage, clock }),
     ...createMessagingServices(fakeApi),
     ...createFileServiceFakes(),
+    alarms: createFakeAlarms(),
+    location: createFakeLocation(),
+    MapView: FakeMapView,
   };
 }

@@ -3,14 +3,16 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { renderAsync, userEvent } from "@testing-library/react-native";
 
 import AppProviders from "@/app/AppProviders";
+import { STACK_SCREENS_BY_SESSION_STATUS } from "@/app/navigation/stackScreens";
+import { TAB_SCREENS } from "@/app/navigation/tabScreens";
 import OverlayProvider from "@/components/common/OverlayProvider";
 
 import { startTestStore } from "./startTestStore";
 
 const Stack = createNativeStackNavigator();
 
-// prettier-ignore
-const ROUTE_NAMES = ["Tabs", "Jobs", "Map", "Calendar", "Messages", "Profile", "SignIn", "SignInCode", "ProfileEdit", "UserProfile", "ReviewList", "Settings", "BlockedUsers", "AccountDeletion", "LegalDocument", "JobDetail", "JobForm", "Rate", "CaseDetails", "Attachments", "Certificate", "CertificateForm", "CompletionReport", "JobHistory", "Fees", "CalendarItem", "Thread", "NotificationList", "Paywall", "Memberships", "FollowedCities", "CityFeed", "VenuePicker", "JobLocation"];
+const APP_SCREENS = [...TAB_SCREENS, ...Object.values(STACK_SCREENS_BY_SESSION_STATUS).flat()];
+const ROUTE_NAMES = [...new Set(APP_SCREENS.map(({ name }) => name))];
 
 function BlankScreen() {
   return null;

@@ -11,6 +11,8 @@ import { createTestServices } from "./createTestServices";
 
 export const TEST_TOKEN = "test-session-token";
 
+const STATE_TIMEOUT_MS = 15_000;
+
 const teardowns = [];
 
 afterEach(async () => {
@@ -20,10 +22,13 @@ afterEach(async () => {
 
 /** Resolves when `predicate(state)` is true. */
 export function waitForState(store, predicate) {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
+    const timeoutError = new Error(`The state did not match within ${STATE_TIMEOUT_MS} ms.`);
+    const timeoutId = setTimeout(() => reject(timeoutError), STATE_TIMEOUT_MS);
     const unsubscribe = store.subscribe(checkState);
     function checkState() {
       if (!predicate(store.getState())) return;
+      clearTimeout(timeoutId);
       unsubscribe();
       resolve();
     }

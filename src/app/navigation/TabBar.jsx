@@ -4,11 +4,21 @@ import { View } from "react-native";
 import { TAB_SCREENS } from "@/app/navigation/tabScreens";
 import NavigationBarSurface from "@/components/common/NavigationBarSurface";
 import TabButton from "@/components/navigation/TabButton";
+import { useActivePresence } from "@/hooks/useActivePresence";
 import { useUnreadCounts } from "@/hooks/useUnreadCounts";
 
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
-  const unreadCounts = useUnreadCounts();
+  const unreadCount = useUnreadCounts().messages;
+  const presence = useActivePresence();
+
+  const statusPropsByRoute = {
+    Map: presence && { hasDot: true, statusLabel: t("map.presence.tabStatus") },
+    Messages: unreadCount > 0 && {
+      badgeCount: unreadCount,
+      statusLabel: t("navigation.unread", { unreadCount }),
+    },
+  };
 
   function handlePress(route) {
     navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -23,9 +33,9 @@ export default function TabBar({ state, navigation, insets }) {
             key={route.key}
             label={t(`navigation.tabs.${route.name}`)}
             icon={TAB_SCREENS[index].icon}
-            unreadCount={route.name === "Messages" ? unreadCounts.messages : 0}
             isSelected={index === state.index}
             onPress={() => handlePress(route)}
+            {...statusPropsByRoute[route.name]}
           />
         ))}
       </View>

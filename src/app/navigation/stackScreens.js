@@ -17,6 +17,8 @@ const ACTIVE_SESSION_SCREENS = [
   { name: "Tabs", load: () => require("@/app/navigation/TabNavigator") },
 
   { name: "Rate", options: FORM_OPTIONS, load: () => require("@/app/jobs/RateScreen") },
+  { name: "JobDetail", path: "jobs/:jobId", load: () => require("@/app/jobs/JobDetailScreen") },
+  { name: "JobForm", options: FORM_OPTIONS, load: () => require("@/app/jobs/JobFormScreen") },
 
   {
     name: "NotificationList",
@@ -48,6 +50,17 @@ const ACTIVE_SESSION_SCREENS = [
   { name: "CompletionReport", load: () => require("@/app/handover/CompletionReportScreen") },
   { name: "JobHistory", load: () => require("@/app/handover/JobHistoryScreen") },
   { name: "Fees", path: "fees", load: () => require("@/app/handover/FeesScreen") },
+
+  { name: "Thread", path: "threads/:threadId", load: () => require("@/app/messages/ThreadScreen") },
+
+  {
+    name: "CalendarItem",
+    path: "calendar/:jobId",
+    load: () => require("@/app/calendar/CalendarItemScreen"),
+  },
+
+  { name: "VenuePicker", load: () => require("@/app/map/VenuePickerScreen") },
+  { name: "JobLocation", load: () => require("@/app/map/JobLocationScreen") },
 
   {
     name: "ProfileEdit",

@@ -1,6 +1,13 @@
 /** The tabs in order. `path` and `load` are as in stackScreens.js; `icon` is an Ionicons name. */
 export const TAB_SCREENS = [
   { name: "Jobs", path: "jobs", icon: "briefcase", load: () => require("@/app/jobs/JobsScreen") },
+  { name: "Map", path: "map/:venueId?", icon: "map", load: () => require("@/app/map/MapScreen") },
+  {
+    name: "Calendar",
+    path: "calendar",
+    icon: "calendar",
+    load: () => require("@/app/calendar/CalendarScreen"),
+  },
   {
     name: "Messages",
     path: "messages",

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import ActionFooter from "@/components/common/ActionFooter";
 import ErrorState from "@/components/common/ErrorState";
 import FormScreen from "@/components/common/FormScreen";
 import PillButton from "@/components/common/PillButton";
-import Screen from "@/components/common/Screen";
 import FormSkeleton from "@/components/jobs/FormSkeleton";
 import IdentityFields from "@/components/profile/IdentityFields";
 import { useProvinces } from "@/hooks/useProvinces";
@@ -16,10 +16,11 @@ export default function ProfileForm({ formik, appBar, header, submitLabel, child
 
   if (isLoading || error) {
     return (
-      <Screen variant="surface">
-        {appBar}
-        {error ? <ErrorState error={error} onRetry={retry} /> : <FormSkeleton fieldCount={5} />}
-      </Screen>
+      <FormScreen appBar={appBar}>
+        <View className="-m-4">
+          {error ? <ErrorState error={error} onRetry={retry} /> : <FormSkeleton fieldCount={5} />}
+        </View>
+      </FormScreen>
     );
   }
 

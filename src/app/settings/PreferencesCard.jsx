@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
+import DefaultReminderRow from "@/app/calendar/DefaultReminderRow";
 import Card from "@/components/common/Card";
 import ChoiceRow from "@/components/settings/ChoiceRow";
 import { languageChanged, selectLanguage, selectTheme, themeChanged } from "@/store/settingsSlice";
@@ -33,6 +34,7 @@ export default function PreferencesCard() {
         value={theme}
         onChange={(value) => dispatch(themeChanged(value))}
       />
+      <DefaultReminderRow />
     </Card>
   );
 }

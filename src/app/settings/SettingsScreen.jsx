@@ -40,7 +40,7 @@ export default function SettingsScreen({ navigation }) {
           {t("profile.settings.version", { version: config.appVersion })}
         </AppText>
         <AppText variant="caption" className="-mt-2 text-center">
-          {t("profile.settings.credits")}
+          {`${t("map.credit")}\n${t("profile.settings.credits")}`}
         </AppText>
       </ScrollContent>
     </Screen>

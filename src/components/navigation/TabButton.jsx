@@ -8,14 +8,23 @@ import Icon from "@/components/common/Icon";
 // Five labels share 320 points, so they keep their size. iOS enlarges one on a long press.
 const LABEL_STYLE = { fontSize: 11, lineHeight: 16 };
 
-export default function TabButton({ label, icon, unreadCount, isSelected, onPress }) {
+/** `statusLabel` says in words what `badgeCount` or `hasDot` shows. */
+export default function TabButton({
+  label,
+  icon,
+  badgeCount,
+  hasDot,
+  statusLabel,
+  isSelected,
+  onPress,
+}) {
   const { t } = useTranslation();
   const color = isSelected ? "foreground" : "foregroundMuted";
 
   return (
     <Pressable
       role="tab"
-      aria-label={unreadCount ? t("navigation.unreadTab", { label, unreadCount }) : label}
+      aria-label={statusLabel ? `${label}, ${statusLabel}` : label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
@@ -24,7 +33,12 @@ export default function TabButton({ label, icon, unreadCount, isSelected, onPres
     >
       <View>
         <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-        <CountBadge count={unreadCount} className="absolute -top-1 left-4" />
+        <CountBadge count={badgeCount} className="absolute -right-3 -top-1" />
+        {hasDot ? (
+          <View className="absolute -right-2 -top-1">
+            <Icon name="ellipse" size={12} color="verified" />
+          </View>
+        ) : null}
       </View>
       <AppText
         weight={isSelected ? "semibold" : "medium"}

@@ -3,11 +3,14 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 
+import { alarms } from "@/services/device/alarms";
+import { createMapView } from "@/services/device/createMapView";
 import DateTimePicker from "@/services/device/DateTimePicker";
 import { deepLinks } from "@/services/device/deepLinks";
 import { filePicker } from "@/services/device/filePicker";
 import { fileSharing } from "@/services/device/fileSharing";
 import { haptics } from "@/services/device/haptics";
+import { location } from "@/services/device/location";
 import { network } from "@/services/device/network";
 import { notifications } from "@/services/device/notifications";
 import { push } from "@/services/device/push";
@@ -36,5 +39,8 @@ export function createDeviceServices(config) {
     notifications,
     filePicker,
     systemActions,
+    alarms,
+    location,
+    MapView: createMapView(config.mapboxToken),
   };
 }

@@ -1,6 +1,7 @@
 import { createMigrate, createTransform, persistReducer } from "redux-persist";
 
 import { api, CACHE_STORAGE_KEY } from "@/store/api";
+import { selectOfflineJobIds } from "@/store/offlineJobs";
 import { createCacheSnapshot } from "@/store/persistence/cacheSnapshot";
 import { logger } from "@/utils/logger";
 
@@ -26,10 +27,10 @@ export function persistSlice(reducer, { version = 1, migrations = {}, ...options
 }
 
 /** Persists a bounded snapshot of the API cache in `rootReducer`. */
-export function persistCache(rootReducer, { storage, selectUpcomingJobIds }) {
+export function persistCache(rootReducer, storage) {
   const whitelist = [api.reducerPath];
   const snapshotTransform = createTransform(
-    (apiState, key, state) => createCacheSnapshot(apiState, selectUpcomingJobIds(state)),
+    (apiState, key, state) => createCacheSnapshot(apiState, selectOfflineJobIds(state)),
     null,
     { whitelist },
   );

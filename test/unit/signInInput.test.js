@@ -1,0 +1,25 @@
+import { buildEmailFormSchema, extractSignInCode, normalizeEmail } from "@/utils/signInInput";
+
+const schema = buildEmailFormSchema((key) => key);
+
+test.each(["info@example.com", " INFO@EXAMPLE.COM ", "İNFO@example.com"])(
+  "%p is the address info@example.com",
+  (email) => {
+    expect(schema.isValidSync({ email })).toBe(true);
+    expect(normalizeEmail(email)).toBe("info@example.com");
+  },
+);
+
+test.each(["", "info", "info@example", "ınfo@example.com", "a@example.com, b@example.com"])(
+  "%p is not an address",
+  (email) => {
+    expect(schema.isValidSync({ email })).toBe(false);
+  },
+);
+
+test.each(["012345", "012 345", "012-345", "Your code: 012345. Valid for 10 minutes."])(
+  "%p is the code 012345",
+  (text) => {
+    expect(extractSignInCode(text)).toBe("012345");
+  },
+);
