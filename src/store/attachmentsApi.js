@@ -35,6 +35,8 @@ async function shareAttachment(
 
 function createUploadRequest({ jobId, kind, file, onProgress }) {
   const data = new FormData();
+  // React Native percent-encodes the name in the header of the file part.
+  data.append("fileName", file.name);
   data.append("file", file);
   return {
     method: "POST",
@@ -47,7 +49,10 @@ function createUploadRequest({ jobId, kind, file, onProgress }) {
 }
 
 /** The job carries the attachment count and the certificate status, so it changes with the list. */
-const getChangedTags = (result, error, { jobId }) => [{ type: "Job", id: jobId }];
+const getChangedTags = (result, error, { jobId }) => [
+  { type: "Attachment", id: jobId },
+  { type: "Job", id: jobId },
+];
 
 export const attachmentsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -57,10 +62,7 @@ export const attachmentsApi = api.injectEndpoints({
         url: `/jobs/${jobId}/attachments`,
         params: { cursor: pageParam, limit: PAGE_SIZE },
       }),
-      providesTags: (result, error, jobId) => [
-        { type: "Attachment", id: jobId },
-        { type: "Job", id: jobId },
-      ],
+      providesTags: (result, error, jobId) => [{ type: "Attachment", id: jobId }],
     }),
     uploadAttachment: build.mutation({
       query: createUploadRequest,

@@ -11,14 +11,11 @@ export const handoverApi = api.injectEndpoints({
 
     getCaseDetails: build.query({
       query: (jobId) => ({ url: `/jobs/${jobId}/case-details` }),
-      providesTags: (result, error, jobId) => [
-        { type: "CaseDetails", id: jobId },
-        { type: "Job", id: jobId },
-      ],
+      providesTags: (result, error, jobId) => [{ type: "CaseDetails", id: jobId }],
     }),
     updateCaseDetails: build.mutation({
       query: ({ jobId, ...data }) => ({ method: "PUT", url: `/jobs/${jobId}/case-details`, data }),
-      invalidatesTags: (result, error, { jobId }) => [{ type: "Job", id: jobId }],
+      invalidatesTags: (result, error, { jobId }) => [{ type: "CaseDetails", id: jobId }],
     }),
     updateCertificate: build.mutation({
       query: ({ jobId, isFiled }) => ({

@@ -4,6 +4,7 @@ const sharedColors = {
   onNavigationBarMuted: "#A3A9B3",
   brand: "#B3202C",
   onBrand: "#FFFFFF",
+  position: "#2F7BF0",
   verified: "#3F82D9",
   scrim: "#00000099",
 };
@@ -24,6 +25,7 @@ export const palettes = {
     accentSubtle: "#FBEAEC",
     success: "#17694A",
     successSubtle: "#E3F3EC",
+    successOnForeground: "#6FD3A6",
     warning: "#845400",
     warningSubtle: "#FDF1D7",
     info: "#27548F",
@@ -44,6 +46,7 @@ export const palettes = {
     accentSubtle: "#3D1A1E",
     success: "#6FD3A6",
     successSubtle: "#143126",
+    successOnForeground: "#17694A",
     warning: "#F0C064",
     warningSubtle: "#382B10",
     info: "#9CC1F5",

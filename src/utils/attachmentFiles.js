@@ -1,6 +1,6 @@
 const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
 const SUPPORTED_EXTENSION_PATTERN = /\.(pdf|jpe?g|png|tiff?|docx|udf)$/i;
-const PERMANENT_ERROR_CODES = ["file_too_large", "file_type_unsupported"];
+const PERMANENT_ERROR_CODES = ["file_too_large", "file_type_unsupported", "validation_failed"];
 
 /**
  * Returns the error that the server would give for the `name` or `size` of a file, or null. It

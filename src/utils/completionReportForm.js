@@ -2,7 +2,7 @@ import { object, string } from "yup";
 
 import { COMPLETION_REPORT_INPUT_LIMITS } from "@/generated/fieldLimits";
 import { parseFee } from "@/utils/feeParser";
-import { createTextSchema } from "@/utils/fieldSchemas";
+import { buildTextSchema } from "@/utils/textSchema";
 import { combineDateAndTime, getDateKey, getTimeKey } from "@/utils/turkeyTime";
 
 /** Returns the form values of `report`, which is null until done has been claimed. */
@@ -31,7 +31,7 @@ export function createReportSchema({ t, clock, formatMoney }) {
   const { summary, expensesKurus } = COMPLETION_REPORT_INPUT_LIMITS;
 
   return object({
-    summary: createTextSchema(t, summary),
+    summary: buildTextSchema(summary, t),
     nextHearingDate: string()
       .test(
         "complete",

@@ -1,5 +1,5 @@
 const IBAN_PATTERN = /TR(?:[ -]?\d){24}/gi;
-const ELEVEN_DIGITS_PATTERN = /(?<!\d)[1-9](?: ?\d){10}(?!\d)/g;
+const ELEVEN_DIGITS_PATTERN = /(?<!\d)[1-9]\d{2} ?\d{3} ?\d{3} ?\d{2}(?!\d)/g;
 const PHONE_PATTERN =
   /(?<![\d/])(?:\+?90|0)?[ (]{0,2}[2-5]\d{2}[ ).-]{0,2}\d{3}[ .-]?\d{2}[ .-]?\d{2}(?!\d)/;
 /** A year and a sequence number, as in "2026/418 E.", that are not part of a date or a time. */

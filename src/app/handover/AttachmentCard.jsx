@@ -10,7 +10,7 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { selectUserId } from "@/store/sessionSlice";
 import { uploadRemoved, uploadRetried } from "@/store/uploadsSlice";
 
-const DeletableAttachmentRow = memo(function DeletableAttachmentRow({ jobId, attachment }) {
+const DeletableAttachmentRow = memo(function DeletableAttachmentRow({ attachment }) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const isOwnUpload = useSelector(selectUserId) === attachment.uploaderId;
@@ -20,24 +20,20 @@ const DeletableAttachmentRow = memo(function DeletableAttachmentRow({ jobId, att
     <AttachmentRow
       attachment={attachment}
       detail={`${uploader} · ${formatTimestamp(attachment.createdAt)}`}
-      action={
-        attachment.canDelete ? (
-          <DeleteAttachmentButton jobId={jobId} attachment={attachment} />
-        ) : null
-      }
+      action={attachment.canDelete ? <DeleteAttachmentButton attachment={attachment} /> : null}
     />
   );
 });
 
 /** Stored `attachments` followed by unfinished `uploads`. Renders nothing if both are empty. */
-export default function AttachmentCard({ jobId, attachments, uploads = [], className }) {
+export default function AttachmentCard({ attachments, uploads = [], className }) {
   const dispatch = useDispatch();
 
   if (attachments.length === 0 && uploads.length === 0) return null;
   return (
     <Card variant="list" className={className}>
       {attachments.map((attachment) => (
-        <DeletableAttachmentRow key={attachment.id} jobId={jobId} attachment={attachment} />
+        <DeletableAttachmentRow key={attachment.id} attachment={attachment} />
       ))}
       {uploads.map((upload) => (
         <UploadRow

@@ -17,7 +17,7 @@ import { canReadPrivateData } from "@/utils/assignments";
 import { describeUploads } from "@/utils/attachmentFiles";
 import { hasActiveAssignment } from "@/utils/jobStatus";
 
-function AttachmentSections({ jobId, attachments, uploads }) {
+function AttachmentSections({ attachments, uploads }) {
   const { t } = useTranslation();
   const sharedAttachments = attachments.filter(({ isShared }) => isShared);
   const earlierAttachments = attachments.filter(({ isShared }) => !isShared);
@@ -39,14 +39,14 @@ function AttachmentSections({ jobId, attachments, uploads }) {
           caption={t("handover.files.sharedCaption")}
         />
       ) : null}
-      <AttachmentCard jobId={jobId} attachments={sharedAttachments} uploads={uploads} />
+      <AttachmentCard attachments={sharedAttachments} uploads={uploads} />
       {earlierAttachments.length > 0 ? (
         <SectionHeader
           title={t("handover.files.earlier")}
           caption={t("handover.files.earlierCaption")}
         />
       ) : null}
-      <AttachmentCard jobId={jobId} attachments={earlierAttachments} />
+      <AttachmentCard attachments={earlierAttachments} />
     </>
   );
 }
@@ -61,8 +61,13 @@ function Attachments({ job, appBar }) {
     <Screen>
       {appBar}
       <ScrollContent onRefresh={query.refetch} hasBottomInset={!canUpload}>
-        <QueryContent query={query} skeleton={<SkeletonList variant="row" />}>
-          {() => <AttachmentSections jobId={job.id} attachments={attachments} uploads={uploads} />}
+        <QueryContent
+          query={query}
+          skeleton={
+            <SkeletonList variant="row" className="rounded-card bg-surface px-4 pb-4 pt-1" />
+          }
+        >
+          {() => <AttachmentSections attachments={attachments} uploads={uploads} />}
         </QueryContent>
       </ScrollContent>
       {canUpload ? (

@@ -14,7 +14,7 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useMutationRunner } from "@/hooks/useMutationRunner";
 import { useUpdateCaseDetailsMutation } from "@/store/handoverApi";
 import { bindField } from "@/utils/bindField";
-import { createTextFormSchema } from "@/utils/fieldSchemas";
+import { buildTextFormSchema } from "@/utils/textFormSchema";
 
 export default function CaseDetailsForm({ jobId, caseDetails, appBar }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export default function CaseDetailsForm({ jobId, caseDetails, appBar }) {
   const [updateCaseDetails] = useUpdateCaseDetailsMutation();
   const { runMutation, isRunning } = useMutationRunner();
   const { court, fileNumber, representedSide, instructions } = caseDetails;
-  const validationSchema = createTextFormSchema(t, CASE_DETAILS_INPUT_LIMITS);
+  const validationSchema = buildTextFormSchema(CASE_DETAILS_INPUT_LIMITS, t);
 
   const formik = useFormik({
     initialValues: { court, fileNumber, representedSide, instructions },

@@ -14,7 +14,7 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useDisclosure } from "@/hooks/useDisclosure";
 import { createCertificate } from "@/utils/certificateContent";
 import { CERTIFICATE_FIELD_LIMITS, getCertificateFormValues } from "@/utils/certificateForm";
-import { createTextFormSchema } from "@/utils/fieldSchemas";
+import { buildTextFormSchema } from "@/utils/textFormSchema";
 
 /** The values identify a client, so they exist only in this component's state and in the PDF. */
 export default function CertificateForm({ job, owner, caseDetails, appBar }) {
@@ -24,11 +24,12 @@ export default function CertificateForm({ job, owner, caseDetails, appBar }) {
   const preview = useDisclosure();
   const formik = useFormik({
     initialValues: getCertificateFormValues({ job, owner, caseDetails }),
-    validationSchema: createTextFormSchema(t, CERTIFICATE_FIELD_LIMITS),
+    validationSchema: buildTextFormSchema(CERTIFICATE_FIELD_LIMITS, t),
     onSubmit: async () => preview.open(),
   });
   const discardGuard = useDiscardGuard(formik.dirty);
   const { values } = formik;
+  const hasVisibleErrors = formik.submitCount > 0 && !formik.isValid;
 
   useEffect(() => () => fileSharing.deleteCachedFiles(), [fileSharing]);
 
@@ -36,7 +37,11 @@ export default function CertificateForm({ job, owner, caseDetails, appBar }) {
     <FormScreen
       appBar={appBar}
       footer={
-        <ActionFooter caption={t("handover.certificate.blankHint")}>
+        <ActionFooter
+          caption={t(
+            hasVisibleErrors ? "errors.codes.validation_failed" : "handover.certificate.blankHint",
+          )}
+        >
           <PillButton label={t("handover.certificate.preview")} onPress={formik.submitForm} />
         </ActionFooter>
       }

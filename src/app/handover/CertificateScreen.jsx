@@ -15,6 +15,7 @@ import ScrollContent from "@/components/common/ScrollContent";
 import SwitchRow from "@/components/common/SwitchRow";
 import CertificateStatusRow from "@/components/handover/CertificateStatusRow";
 import { useMutationRunner } from "@/hooks/useMutationRunner";
+import { useOpenThread } from "@/hooks/useOpenThread";
 import { useUpdateCertificateMutation } from "@/store/handoverApi";
 import { selectJobUploads } from "@/store/uploadsSlice";
 import { canEditHandover } from "@/utils/assignments";
@@ -33,6 +34,21 @@ function FiledSwitch({ job }) {
       value={job.assignment.certificateStatus === "filed"}
       disabled={isRunning}
       onChange={(isFiled) => runMutation(() => updateCertificate({ jobId: job.id, isFiled }))}
+    />
+  );
+}
+
+function MessageOwnerButton({ job }) {
+  const { t } = useTranslation();
+  const { openThread, isOpening } = useOpenThread();
+
+  return (
+    <PillButton
+      variant="surface"
+      icon="chatbubble-outline"
+      label={t("handover.certificate.request")}
+      isLoading={isOpening}
+      onPress={() => openThread({ userId: job.ownerId, jobId: job.id })}
     />
   );
 }
@@ -56,7 +72,7 @@ function CertificateOverview({ job, appBar }) {
           </AppText>
           {canEdit ? <FiledSwitch job={job} /> : null}
         </Card>
-        <AttachmentCard jobId={job.id} attachments={signedCopies} uploads={uploads} />
+        <AttachmentCard attachments={signedCopies} uploads={uploads} />
         {canEdit ? (
           <AddFilesButton
             jobId={job.id}
@@ -64,6 +80,9 @@ function CertificateOverview({ job, appBar }) {
             variant="surface"
             label={t("handover.certificate.attach")}
           />
+        ) : null}
+        {job.role === "assignee" && certificateStatus === "missing" ? (
+          <MessageOwnerButton job={job} />
         ) : null}
       </ScrollContent>
       {canEdit ? (

@@ -38,7 +38,6 @@ function HearingRecordSection({ job, uploads }) {
         caption={t("handover.report.optional")}
       />
       <AttachmentCard
-        jobId={job.id}
         attachments={hearingRecords}
         uploads={uploads}
         className="border border-outline"

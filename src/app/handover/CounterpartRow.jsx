@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { useSystemActions } from "@/app/handover/useSystemActions";
+import { useSystemActions } from "@/hooks/useSystemActions";
 import IconButton from "@/components/common/IconButton";
 import UserRow from "@/components/common/UserRow";
 import { useOpenThread } from "@/hooks/useOpenThread";

@@ -5,7 +5,7 @@ import IconButton from "@/components/common/IconButton";
 import { useDisclosure } from "@/hooks/useDisclosure";
 import { useDeleteAttachmentMutation } from "@/store/attachmentsApi";
 
-export default function DeleteAttachmentButton({ jobId, attachment: { id, fileName } }) {
+export default function DeleteAttachmentButton({ attachment: { id, jobId, fileName } }) {
   const { t } = useTranslation();
   const [deleteAttachment] = useDeleteAttachmentMutation();
   const dialog = useDisclosure();

@@ -3,7 +3,7 @@ import { friendlyFormatIBAN } from "ibantools";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { useSystemActions } from "@/app/handover/useSystemActions";
+import { useSystemActions } from "@/hooks/useSystemActions";
 import AppText from "@/components/common/AppText";
 import ButtonRow from "@/components/common/ButtonRow";
 import IconButton from "@/components/common/IconButton";

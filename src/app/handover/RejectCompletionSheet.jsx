@@ -9,7 +9,7 @@ import TextField from "@/components/common/TextField";
 import { REJECT_COMPLETION_INPUT_LIMITS } from "@/generated/fieldLimits";
 import { useRejectCompletionMutation } from "@/store/handoverApi";
 import { bindField } from "@/utils/bindField";
-import { createTextSchema } from "@/utils/fieldSchemas";
+import { buildTextSchema } from "@/utils/textSchema";
 
 const NOTE_LIMITS = REJECT_COMPLETION_INPUT_LIMITS.note;
 
@@ -19,7 +19,7 @@ export default function RejectCompletionSheet({ job, isVisible, onClose }) {
   const formik = useJobActionForm({
     initialValues: { note: "" },
     validationSchema: object({
-      note: createTextSchema(t, NOTE_LIMITS).required(t("handover.rejection.noteRequired")),
+      note: buildTextSchema(NOTE_LIMITS, t).required(t("handover.rejection.noteRequired")),
     }),
     sendRequest: ({ note }) => rejectCompletion({ jobId: job.id, note: note.trim() }),
     successMessage: t("handover.rejection.success"),

@@ -13,7 +13,7 @@ import { UNASSIGN_REASONS } from "@/generated/enums";
 import { UNASSIGN_INPUT_LIMITS } from "@/generated/fieldLimits";
 import { useUnassignJobMutation } from "@/store/handoverApi";
 import { bindField } from "@/utils/bindField";
-import { createTextSchema } from "@/utils/fieldSchemas";
+import { buildTextSchema } from "@/utils/textSchema";
 
 const REASONS = {
   owner: UNASSIGN_REASONS,
@@ -28,7 +28,7 @@ export default function UnassignSheet({ job, isVisible, onClose }) {
     initialValues: { reason: "", note: "" },
     validationSchema: object({
       reason: string().required(t("handover.unassign.reasonRequired")),
-      note: createTextSchema(t, UNASSIGN_INPUT_LIMITS.note),
+      note: buildTextSchema(UNASSIGN_INPUT_LIMITS.note, t),
     }),
     sendRequest: ({ reason, note }) => unassignJob({ jobId: job.id, reason, note: note.trim() }),
     successMessage: t(`handover.unassign.${party}.success`),

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useSystemActions } from "@/app/handover/useSystemActions";
+import { useSystemActions } from "@/hooks/useSystemActions";
 import { useFormatters } from "@/hooks/useFormatters";
 
 /** Returns `shareJob(job)`, which shares the job's public fields and its deep link. */

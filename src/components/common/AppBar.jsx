@@ -36,22 +36,20 @@ function LargeTitleRow({ title, titleContent, navigationButton, actions }) {
 
 function CompactTitleRow({ title, titleContent, navigationButton, actions }) {
   // Side slots of equal width keep a plain title centred.
-  const sideClassName = titleContent ? "" : "grow basis-[88px]";
+  const sideClassName = `flex-row items-center ${actions && !titleContent ? "min-w-[88px]" : "min-w-11"}`;
 
   return (
     <View className="min-h-[52px] flex-row items-center px-1.5">
-      <View className={`min-w-11 shrink flex-row ${sideClassName}`}>{navigationButton}</View>
-      {titleContent ? <View className="flex-1 py-1.5">{titleContent}</View> : null}
-      {!titleContent && title ? (
-        <AppText variant="heading" role="heading" numberOfLines={2} className="shrink text-center">
-          {title}
-        </AppText>
-      ) : null}
-      <View
-        className={`min-w-11 flex-row items-center justify-end ${actions ? "" : "shrink"} ${sideClassName}`}
-      >
-        {actions}
+      <View className={sideClassName}>{navigationButton}</View>
+      <View className="flex-1 py-1.5">
+        {titleContent}
+        {!titleContent && title ? (
+          <AppText variant="heading" role="heading" numberOfLines={2} className="text-center">
+            {title}
+          </AppText>
+        ) : null}
       </View>
+      <View className={`justify-end ${sideClassName}`}>{actions}</View>
     </View>
   );
 }

@@ -28,7 +28,9 @@ export default function EmptyState({
           </AppText>
         ) : null}
       </View>
-      {onAction ? <PillButton label={actionLabel} onPress={onAction} /> : null}
+      {onAction ? (
+        <PillButton label={actionLabel} onPress={onAction} className="min-w-40 px-6" />
+      ) : null}
       {children}
     </View>
   );

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Screen from "@/components/common/Screen";
 import { GAP, GUTTER } from "@/styles/spacing";
 
-/** Space under the caret for the rest of the focused field and its error. */
-const FOCUSED_FIELD_MARGIN = 48;
+/** Space under the caret for the rest of the focused field and its error or first suggestion. */
+const FOCUSED_FIELD_MARGIN = 104;
 
 /** A form whose focused field and `footer` stay above the keyboard. */
 export default function FormScreen({ appBar, footer, children }) {

@@ -6,7 +6,7 @@ import { TONES } from "@/styles/tones";
 import { getInitials } from "@/utils/turkishText";
 import { isDeletedUser } from "@/utils/userFormatters";
 
-const DIAMETERS = { small: 24, medium: 44, large: 64, xlarge: 84 };
+const DIAMETERS = { small: 24, compact: 32, medium: 44, large: 64, xlarge: 84 };
 const AVATAR_TONES = ["accent", "info", "warning", "success"];
 const FONT_SIZE_RATIO = 0.38;
 

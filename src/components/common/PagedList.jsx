@@ -48,6 +48,7 @@ export default function PagedList({
   items,
   skeleton,
   emptyState,
+  errorState,
   onRefresh = query.refetch,
   separator = "gap",
   hasFloatingButton = false,
@@ -71,7 +72,7 @@ export default function PagedList({
 
   function renderPlaceholder() {
     if (items) return emptyState;
-    if (query.isError) return <ErrorState error={query.error} onRetry={onRefresh} />;
+    if (query.isError) return errorState ?? <ErrorState error={query.error} onRetry={onRefresh} />;
     return skeleton;
   }
 

@@ -14,7 +14,7 @@ const VARIANTS = {
 };
 
 const SIZES = {
-  large: { sizeClassName: "min-h-[52px] px-5", textVariant: "heading", iconSize: 20 },
+  large: { sizeClassName: "min-h-[52px] px-4", textVariant: "heading", iconSize: 20 },
   small: { sizeClassName: "min-h-11 px-4", textVariant: "control", iconSize: 16 },
 };
 

@@ -12,10 +12,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import AppText from "@/components/common/AppText";
 import IconButton from "@/components/common/IconButton";
+import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 import { GAP, GUTTER } from "@/styles/spacing";
 
 const ENTRY_OFFSET = 240;
-const TOP_MARGIN = 44;
+const TOP_MARGIN = 16;
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 900;
 const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
@@ -56,6 +57,7 @@ export default function SheetPanel({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { motionStyle, dragGesture } = useSheetMotion(onClose);
+  const scrollViewRef = useFocusedInputScroll();
   const bottomPadding = Math.max(insets.bottom, GUTTER);
   const layoutStyle = {
     flexGrow: isFullHeight ? 1 : 0,
@@ -73,16 +75,11 @@ export default function SheetPanel({
         className="shrink grow rounded-t-sheet bg-surface"
       >
         <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} className="px-4 pb-3 pt-2.5">
+          <View collapsable={false} className="px-4 pb-0.5 pt-2.5">
             <View className="mb-3.5 h-1 w-9 self-center rounded-full bg-outline-strong" />
             <AppText variant="title" role="heading" aria-level={2} className="pr-11">
               {title}
             </AppText>
-            {subtitle ? (
-              <AppText variant="caption" className="mt-0.5">
-                {subtitle}
-              </AppText>
-            ) : null}
           </View>
         </GestureDetector>
         <IconButton
@@ -92,16 +89,20 @@ export default function SheetPanel({
           onPress={onClose}
           className="absolute right-1.5 top-[18px]"
         />
-        {header ? <View className="px-4 pb-2">{header}</View> : null}
+        {header ? <View className="px-4 pt-2.5">{header}</View> : null}
         <ScrollView
+          ref={scrollViewRef}
+          tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
             gap: GAP,
+            paddingTop: subtitle ? 0 : GAP,
             paddingHorizontal: GUTTER,
             paddingBottom: footer ? GUTTER : bottomPadding,
           }}
         >
+          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
           {children}
         </ScrollView>
         {footer}

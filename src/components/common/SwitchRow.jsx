@@ -44,10 +44,10 @@ export default function SwitchRow({
       {icon ? <IconTile icon={icon} /> : null}
       <RowText title={title} subtitle={subtitle} />
       <View
-        className={`w-[50px] items-start rounded-full p-[3px] ${value ? "bg-success" : "bg-foreground-muted"} ${disabled ? "opacity-40" : ""}`}
+        className={`w-[50px] items-start rounded-full p-[3px] ${value ? "bg-success" : "bg-outline-strong"} ${disabled ? "opacity-40" : ""}`}
       >
         <Animated.View style={thumbStyle}>
-          <View className="h-6 w-6 rounded-full bg-surface" style={shadows.raised} />
+          <View className="h-6 w-6 rounded-full bg-on-brand" style={shadows.raised} />
         </Animated.View>
       </View>
     </Pressable>

@@ -26,7 +26,7 @@ function renderToast({ type, isVisible, text1, text2, onPress }) {
       aria-hidden={!isVisible}
       tabIndex={-1}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center gap-2.5 rounded-[22px] border border-outline bg-surface py-2.5 pl-3 pr-4 ${widthClassName}`}
+      className={`min-h-11 flex-row items-center gap-2.5 rounded-[22px] border border-outline-strong bg-surface py-2.5 pl-3 pr-4 ${widthClassName}`}
       style={shadows.floating}
     >
       <Icon name={icon} size={22} color={color} />

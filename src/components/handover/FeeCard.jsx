@@ -4,9 +4,8 @@ import { View } from "react-native";
 import AppText from "@/components/common/AppText";
 import Card from "@/components/common/Card";
 import Divider from "@/components/common/Divider";
+import Icon from "@/components/common/Icon";
 import InitialsAvatar from "@/components/common/InitialsAvatar";
-import JobTypeTile from "@/components/common/JobTypeTile";
-import RowText from "@/components/common/RowText";
 import UserName from "@/components/common/UserName";
 import PaymentBadge from "@/components/handover/PaymentBadge";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -17,15 +16,19 @@ function FeeCard({ fee, onPress }) {
   const { job, counterpart } = fee;
 
   return (
-    <Card onPress={() => onPress(fee.assignmentId)} className="gap-3">
-      <View className="flex-row gap-3">
-        <JobTypeTile type={job.type} />
-        <RowText
-          title={job.title}
-          subtitle={`${formatShortDate(job.startAt)} · ${job.venueName}`}
-        />
+    <Card onPress={() => onPress(fee.assignmentId)} className="gap-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <PaymentBadge fee={fee} />
         <AppText variant="heading" weight="bold">
           {formatMoney(getFeeTotal(fee))}
+        </AppText>
+      </View>
+      <View className="gap-0.5">
+        <AppText variant="heading" numberOfLines={2}>
+          {job.title}
+        </AppText>
+        <AppText variant="caption" numberOfLines={1}>
+          {`${formatShortDate(job.startAt)} · ${job.venueName}`}
         </AppText>
       </View>
       <Divider />
@@ -38,7 +41,7 @@ function FeeCard({ fee, onPress }) {
           numberOfLines={1}
           className="grow"
         />
-        <PaymentBadge fee={fee} />
+        <Icon name="chevron-forward" size={18} color="foregroundMuted" />
       </View>
     </Card>
   );

@@ -1,15 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { logger } from "@/utils/logger";
 import { showErrorToast, showSuccessToast } from "@/utils/toasts";
 
 async function reportOutcome(request, { successMessage, failureMessage }) {
   try {
     await request;
     if (successMessage) showSuccessToast(successMessage);
-  } catch (error) {
-    logger.warn("A system action failed with code", error.code);
+  } catch {
     showErrorToast(failureMessage);
   }
 }

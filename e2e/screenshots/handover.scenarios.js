@@ -1,0 +1,140 @@
+import {
+  CASE_DETAILS,
+  chooseFile,
+  OFFICE_PROFILE,
+  pressButton,
+  uploadAttachment,
+} from "../support/handover.js";
+import { createAssignedJob } from "../support/jobs.js";
+import { defineScenario } from "../support/scenarios.js";
+import { buildLongText } from "../support/text.js";
+
+const REPORT = {
+  summary: "Both witnesses were heard. Two weeks granted to respond to the expert report.",
+  nextHearingAt: "2027-04-06T10:20:00+03:00",
+  expensesKurus: 8500,
+};
+
+function createHandoverSetUp(role) {
+  return async ({ createUser }) => {
+    const users = {
+      owner: await createUser(OFFICE_PROFILE),
+      assignee: await createUser(OFFICE_PROFILE),
+    };
+    const job = await createAssignedJob(users);
+    await users.owner.put(`/jobs/${job.id}/case-details`, CASE_DETAILS);
+    await uploadAttachment(users.owner, job, { fileName: "Tanık soruları.pdf" });
+    return { ...users, job, user: users[role], path: `jobs/${job.id}` };
+  };
+}
+
+/** Creates a state that presses `buttonNames` in order and waits for `expectedText`. */
+function createState(buttonNames, expectedText) {
+  return async (page) => {
+    for (const name of buttonNames) await pressButton(page, name);
+    await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
+  };
+}
+
+defineScenario("handover-assignee", {
+  setUp: createHandoverSetUp("assignee"),
+  getContent: (page) => page.getByText(CASE_DETAILS.fileNumber),
+  states: {
+    acknowledge: createState(["I will attend"], "Will you attend?"),
+    "case-details": createState(["Cancel", /^Case details/], "Private to this job"),
+    certificate: createState(["Back", /^Authorisation certificate/], "You need this certificate"),
+    report: createState(["Back", "Mark done"], "Completion report"),
+    "report-file": async (page) => {
+      await page.getByLabel("What happened").fill(REPORT.summary);
+      await chooseFile(page, "Add files", { name: "Duruşma tutanağı.pdf" });
+      await page.getByRole("button", { name: /^Delete/ }).waitFor();
+    },
+    "report-early": createState(["Mark done"], "Mark done early"),
+    menu: createState(["Cancel", "Back", "More"], "Leave job"),
+    unassign: createState(["Leave job"], "Leave this job?"),
+    ended: async (page) => {
+      await page.getByRole("radio", { name: "Not available" }).click();
+      await createState(["Leave job"], "Your assignment has ended")(page);
+    },
+  },
+});
+
+defineScenario("handover-owner", {
+  setUp: createHandoverSetUp("owner"),
+  getContent: (page) => page.getByText(CASE_DETAILS.fileNumber),
+  states: {
+    "case-details": createState([/^Case details/], "Instructions"),
+    certificate: async (page, { assignee, job }) => {
+      await assignee.post(`/jobs/${job.id}/acknowledge`);
+      await createState(["Back", /^Authorisation certificate/], "Attach signed copy")(page);
+    },
+    "certificate-form": createState(["Prepare certificate"], "Client's name"),
+    "certificate-preview": createState(["Preview"], "Share PDF"),
+    "marked-done": async (page, { assignee, job }) => {
+      await uploadAttachment(assignee, job, {
+        fileName: "Hearing record.pdf",
+        kind: "hearing_record",
+      });
+      await assignee.post(`/jobs/${job.id}/mark-done`, REPORT);
+      await createState(["Close", "Back", "Back"], "Hearing record.pdf")(page);
+    },
+    payment: createState([/^Payment/], "Total"),
+    "not-done": createState(["Close", "Not done", "Send back"], "Tell your colleague"),
+    history: async (page) => {
+      await page.getByLabel("What is missing").fill("The second page of the record is missing.");
+      await createState(["Send back", "More", "History"], "Substitute assigned")(page);
+    },
+  },
+});
+
+defineScenario("handover-files", {
+  setUp: createHandoverSetUp("owner"),
+  navigate: (page) => pressButton(page, /^Files/),
+  requestPath: /\/attachments$/,
+  getContent: (page) => page.getByText("Tanık soruları.pdf"),
+  states: {
+    delete: createState([/^Delete/], "Delete this file?"),
+    empty: createState(["Delete"], "Petitions, records and photos"),
+    sources: createState(["Add files"], "Take a photo"),
+    "long-text": async (page, { assignee, job }) => {
+      await pressButton(page, "Close");
+      await uploadAttachment(assignee, job, { fileName: `${buildLongText(100)}.pdf` });
+      await chooseFile(page, "Add files", { name: "Ekler.zip" });
+      // The upload stays pending, because the route never answers.
+      await page.route(/\/attachments\?kind=/, () => {});
+      await chooseFile(page, "Add files", { name: "Bilirkişi raporu.pdf" });
+      await page.getByRole("progressbar", { name: /^Uploading/ }).waitFor();
+    },
+  },
+});
+
+async function createFee(users, jobOverrides) {
+  const job = await createAssignedJob({ ...users, ...jobOverrides });
+  await users.assignee.post(`/jobs/${job.id}/mark-done`, { expensesKurus: 8550 });
+  return job.assignment;
+}
+
+defineScenario("fees", {
+  setUp: async ({ createUser }) => ({ user: await createUser(), path: "fees", createUser }),
+  requestPath: /^\/me\/fees/,
+  getContent: (page) => page.getByText("No fees yet"),
+  states: {
+    "long-text": async (page, { user, createUser }) => {
+      const longNameOwner = await createUser({ fullName: buildLongText(80) });
+      await createFee(
+        { owner: longNameOwner, assignee: user },
+        { title: buildLongText(80), venueName: buildLongText(120), feeKurus: 10_000_000 },
+      );
+      const users = { owner: await createUser(), assignee: user };
+      const { id } = await createFee(users, {
+        type: "file_review",
+        title: "Copy of the expert report",
+        feeKurus: 120_000,
+      });
+      await createFee(users);
+      await user.put(`/assignments/${id}/payment`, { isSettled: true });
+      await page.getByText("Received", { exact: true }).waitFor();
+    },
+    payment: createState([/Witness hearing/], "Mark received"),
+  },
+});

@@ -1,0 +1,28 @@
+import { useEffect, useRef } from "react";
+import { Keyboard, TextInput } from "react-native";
+
+/** Space above the input for its label. */
+const LABEL_MARGIN = 32;
+
+/**
+ * Returns a ref for a ScrollView that the keyboard shrinks. Once the keyboard is open, the view
+ * scrolls to the focused input.
+ */
+export function useFocusedInputScroll() {
+  const scrollViewRef = useRef(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () => {
+      const scrollView = scrollViewRef.current;
+      const input = TextInput.State.currentlyFocusedInput();
+      if (!scrollView || !input) return;
+
+      input.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
+        scrollView.scrollTo({ y: Math.max(y - LABEL_MARGIN, 0) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return scrollViewRef;
+}

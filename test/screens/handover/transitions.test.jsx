@@ -1,0 +1,140 @@
+import { screen } from "@testing-library/react-native";
+
+import JobHistoryScreen from "@/app/handover/JobHistoryScreen";
+import JobDetailScreen from "@/app/jobs/JobDetailScreen";
+
+import { updateJob } from "../../fakeApi/jobState";
+import { throwProblem } from "../../fakeApi/responses";
+import { buildCaseDetails, buildJobEvent } from "../../fixtures/handover";
+import { buildGivenJob, buildTakenJob } from "../../fixtures/jobs";
+import { renderJobScreen } from "./renderJobScreen";
+
+describe("unassign", () => {
+  async function openUnassignSheet(job, menuItemName) {
+    const view = await renderJobScreen(JobDetailScreen, job, {
+      state: { caseDetails: buildCaseDetails() },
+    });
+    await screen.findByText("2026/418 E.");
+    await view.pressButton("More");
+    await view.pressButton(menuItemName);
+    return view;
+  }
+
+  test("requires a reason", async () => {
+    const { pressButton } = await openUnassignSheet(buildTakenJob(), "Leave job");
+
+    await pressButton("Leave job");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/Choose a reason\./);
+  });
+
+  test("does not offer the assignee the no-show reason", async () => {
+    await openUnassignSheet(buildTakenJob(), "Leave job");
+
+    expect(screen.getAllByRole("radio")).toHaveLength(3);
+    expect(screen.queryByRole("radio", { name: "Did not attend" })).toBeNull();
+  });
+
+  test("sends the owner's reason and note", async () => {
+    const { user, pressButton, fakeApi } = await openUnassignSheet(
+      buildGivenJob(),
+      "Remove substitute",
+    );
+
+    await user.press(screen.getByRole("radio", { name: "Did not attend" }));
+    await user.paste(screen.getByLabelText("Note (optional)"), " Not reachable. ");
+    await pressButton("Remove substitute");
+
+    await screen.findByText("The job is open again");
+    expect(fakeApi.getRequests("POST /jobs/{id}/unassign")[0].body).toEqual({
+      reason: "no_show",
+      note: "Not reachable.",
+    });
+  });
+
+  test("hides the case details and the phone number from the assignee who left", async () => {
+    const { user, pressButton } = await openUnassignSheet(buildTakenJob(), "Leave job");
+
+    await user.press(screen.getByRole("radio", { name: "Conflict of interest" }));
+    await pressButton("Leave job");
+
+    expect(await screen.findByText(/Your assignment has ended/)).toBeOnTheScreen();
+    expect(screen.queryByText("2026/418 E.")).toBeNull();
+    expect(screen.queryByRole("button", { name: /^Call/ })).toBeNull();
+  });
+});
+
+describe("Not done", () => {
+  const REJECTION_ROUTE = "POST /jobs/{id}/reject-completion";
+
+  async function writeRejection(note) {
+    const job = buildGivenJob({ status: "done_claimed" });
+    const view = await renderJobScreen(JobDetailScreen, job);
+    await view.pressButton("Not done");
+    await view.user.paste(screen.getByLabelText("What is missing"), note);
+    return { ...view, job };
+  }
+
+  test("refuses a blank note", async () => {
+    const { pressButton } = await writeRejection("  ");
+
+    await pressButton("Send back");
+
+    expect(await screen.findByText("Tell your colleague what is missing.")).toBeOnTheScreen();
+  });
+
+  test("shows the note on the job", async () => {
+    const { pressButton } = await writeRejection("No record.");
+
+    await pressButton("Send back");
+
+    expect(
+      await screen.findByText("You marked this job as not done: “No record.”"),
+    ).toBeOnTheScreen();
+  });
+
+  test("keeps the note when the request fails", async () => {
+    const { pressButton, fakeApi } = await writeRejection("No record.");
+    fakeApi.setHandler(REJECTION_ROUTE, () => throwProblem("internal_error"));
+
+    await pressButton("Send back");
+
+    await screen.findByText(/Something went wrong on our side/);
+    expect(screen.getByLabelText("What is missing")).toHaveDisplayValue("No record.");
+  });
+
+  test("reveals the refreshed job after a conflict", async () => {
+    const { pressButton, fakeApi, job } = await writeRejection("No record.");
+    updateJob(fakeApi.state, job.id, { status: "completed", autoCompleteAt: null });
+    fakeApi.setHandler(REJECTION_ROUTE, () => throwProblem("job_status_conflict"));
+
+    await pressButton("Send back");
+
+    expect(await screen.findByRole("button", { name: "Rate" })).toBeOnTheScreen();
+  });
+});
+
+describe("history", () => {
+  const renderHistory = (event) =>
+    renderJobScreen(JobHistoryScreen, buildGivenJob(), {
+      state: { jobEvents: [buildJobEvent(event)] },
+    });
+
+  test("shows who ended an assignment and why", async () => {
+    await renderHistory({
+      action: "unassign",
+      reason: "conflict_of_interest",
+      note: "I act for the employer.",
+    });
+
+    expect(await screen.findByText("Av. Deniz Şahin · Yesterday 15:00")).toBeOnTheScreen();
+    expect(screen.getByText("Conflict of interest")).toBeOnTheScreen();
+    expect(screen.getByText("I act for the employer.")).toBeOnTheScreen();
+  });
+
+  test("labels an event without an actor as automatic", async () => {
+    await renderHistory({ action: "confirm-done", actor: undefined });
+
+    expect(await screen.findByText(/^Automatically/)).toBeOnTheScreen();
+  });
+});
