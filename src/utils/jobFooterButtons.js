@@ -28,13 +28,18 @@ function getAvailableActions({ allowedActions, role, status }) {
 export function getFooterButtons(job) {
   const availableActions = getAvailableActions(job);
   const isAvailable = (name) => availableActions.includes(name);
+
+  if (isAvailable("edit")) {
+    return [
+      { name: "edit", variant: job.isExpired ? "primary" : "secondary" },
+      { name: "cancel", variant: "destructive" },
+    ].filter(({ name }) => isAvailable(name));
+  }
+
   const primaryName = PRIMARY_ACTIONS.find(isAvailable);
   const secondaryName = SECONDARY_ACTIONS.find((name) => isAvailable(name) && name !== primaryName);
-
   return [
-    { name: "edit", variant: job.isExpired ? "primary" : "secondary" },
-    { name: "cancel", variant: "destructive" },
     { name: secondaryName, variant: "secondary" },
     { name: primaryName, variant: "primary" },
-  ].filter(({ name }) => isAvailable(name));
+  ].filter(({ name }) => name !== undefined);
 }

@@ -29,7 +29,7 @@ export default function AssignDialog({ application, hasOtherApplicants, isVisibl
         leading={<InitialsAvatar user={applicant} />}
         title={formatBarName(applicant)}
         subtitle={t("jobs.assign.registryNumber", { number: applicant.barRegistryNo })}
-        className="rounded-field border border-outline px-3"
+        className="mt-1 rounded-field border border-outline px-3"
       />
       {hasScheduleConflict && <NoticeBanner message={t("jobs.applicants.scheduleConflict")} />}
     </JobActionDialog>

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { useHandoverActions } from "@/app/handover/useHandoverActions";
@@ -9,15 +8,14 @@ import JobSections from "@/app/jobs/JobSections";
 import { useJobActions } from "@/app/jobs/useJobActions";
 import AppBar from "@/components/common/AppBar";
 import Card from "@/components/common/Card";
+import ListRow from "@/components/common/ListRow";
 import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
 import JobActionFooter from "@/components/jobs/JobActionFooter";
 import JobHeadline from "@/components/jobs/JobHeadline";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { jobsApi } from "@/store/jobsApi";
 import { getFooterButtons } from "@/utils/jobFooterButtons";
-
-/** Below this window height, in points at the default text size, the headline scrolls away. */
-const MIN_HEIGHT_FOR_PINNED_HEADLINE = 640;
 
 /** The data that sections load apart from the job. */
 const SECTION_TAG_TYPES = ["Application", "Attachment", "CaseDetails"];
@@ -26,13 +24,13 @@ export default function JobDetail({ job, onRefresh }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { height, fontScale } = useWindowDimensions();
+  const isHeadlinePinned = !useIsShortWindow();
   const jobActions = useJobActions(job);
   const handover = useHandoverActions(job);
 
   const actions = { ...jobActions.actions, ...handover.actions };
   const buttons = getFooterButtons(job).map((button) => ({ ...button, ...actions[button.name] }));
-  const isHeadlinePinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_HEADLINE;
+  const hasCancelRow = job.status === "assigned" && job.allowedActions.includes("cancel");
 
   async function handleRefresh() {
     const { isSuccess } = await onRefresh();
@@ -57,13 +55,29 @@ export default function JobDetail({ job, onRefresh }) {
         {isHeadlinePinned && <JobHeadline job={job} />}
       </AppBar>
 
-      <ScrollContent onRefresh={handleRefresh} hasBottomInset={buttons.length === 0}>
+      {/* A new role or status replaces the sections, so it also resets the scroll position. */}
+      <ScrollContent
+        key={`${job.role}:${job.status}`}
+        onRefresh={handleRefresh}
+        hasBottomInset={buttons.length === 0}
+      >
         {!isHeadlinePinned && (
           <Card>
             <JobHeadline job={job} />
           </Card>
         )}
         <JobSections job={job} />
+        {hasCancelRow && (
+          <Card variant="list">
+            <ListRow
+              icon="close-circle-outline"
+              title={actions.cancel.label}
+              onPress={actions.cancel.onPress}
+              hasChevron={false}
+              isDestructive
+            />
+          </Card>
+        )}
       </ScrollContent>
 
       {buttons.length > 0 && (

@@ -43,7 +43,7 @@ export default function JobFilterBar({ filters, venue, onChange, onClearVenue })
       ) : (
         <OptionFilterChip
           title={t("jobs.filters.city")}
-          unfilteredLabel={t("jobs.filters.allCities")}
+          unfilteredOption={{ label: t("jobs.filters.allCities") }}
           options={promoteHomeCity(getCityOptions(provinces), homeCity, t("jobs.filters.homeCity"))}
           value={filters.city}
           onOpen={handleCitySheetOpen}
@@ -53,7 +53,7 @@ export default function JobFilterBar({ filters, venue, onChange, onClearVenue })
       {filters.city ? (
         <OptionFilterChip
           title={t("jobs.filters.district")}
-          unfilteredLabel={t("jobs.filters.allDistricts")}
+          unfilteredOption={{ label: t("jobs.filters.allDistricts") }}
           options={getDistrictOptions(provinces, filters.city)}
           value={filters.district}
           onChange={(district) => onChange({ district })}
@@ -61,7 +61,7 @@ export default function JobFilterBar({ filters, venue, onChange, onClearVenue })
       ) : null}
       <OptionFilterChip
         title={t("jobs.filters.type")}
-        unfilteredLabel={t("jobs.filters.allTypes")}
+        unfilteredOption={{ label: t("jobs.filters.allTypes"), icon: "apps" }}
         options={getJobTypeOptions(t)}
         value={filters.type}
         onChange={(type) => onChange({ type })}

@@ -19,7 +19,9 @@ export default function JobFormScreen({ navigation, route }) {
   const homeCity = useSelector(selectCurrentUser)?.homeCity ?? "";
   const { jobId, sourceJobId, startAt } = route.params ?? {};
   const title = jobId ? t("jobs.form.editTitle") : t("jobs.form.postTitle");
-  const appBar = <AppBar title={title} onClose={navigation.goBack} />;
+  const appBar = (
+    <AppBar title={title} offlineMessage={t("jobs.form.offline")} onClose={navigation.goBack} />
+  );
 
   if (!jobId && !sourceJobId) {
     return <JobForm appBar={appBar} initialValues={getNewJobValues(homeCity)} />;

@@ -20,6 +20,8 @@ import { hasActiveAssignment } from "@/utils/jobStatus";
 /** What the owner and the assignee see from the assignment on. */
 function AssignedJobSections({ job }) {
   const navigation = useNavigation();
+  // Once done is claimed, the report matters more than the start time.
+  const isStartProminent = job.status === "assigned";
 
   return (
     <>
@@ -32,9 +34,10 @@ function AssignedJobSections({ job }) {
       <AssignmentSections
         job={job}
         statusSteps={<JobStatusSteps status={job.status} />}
-        scheduleRow={<JobTimeRow job={job} hasVenueName />}
+        scheduleRow={isStartProminent && <JobTimeRow job={job} hasVenueName />}
       />
       <Card variant="list">
+        {!isStartProminent && <JobTimeRow job={job} />}
         <JobVenueRow job={job} />
         {job.isOnCalendar && <CalendarItemLink jobId={job.id} />}
       </Card>
@@ -45,22 +48,18 @@ function AssignedJobSections({ job }) {
 
 function OpenJobProgress({ job }) {
   const { t } = useTranslation();
-  const isAwaitingApplicants = job.applicantCount === 0 && !job.isExpired;
 
   return (
-    <>
-      <Card variant="list">
-        <JobStatusSteps status={job.status} />
-        {isAwaitingApplicants && (
-          <ListRow
-            icon="people-outline"
-            title={t("jobs.applicants.emptyTitle")}
-            subtitle={t("jobs.applicants.emptyMessage")}
-          />
-        )}
-      </Card>
-      {job.applicantCount > 0 && <ApplicantSection job={job} />}
-    </>
+    <Card variant="list">
+      <JobStatusSteps status={job.status} />
+      {job.applicantCount === 0 && (
+        <ListRow
+          icon="people-outline"
+          title={t("jobs.applicants.emptyTitle")}
+          subtitle={t("jobs.applicants.emptyMessage")}
+        />
+      )}
+    </Card>
   );
 }
 
@@ -68,11 +67,13 @@ function OpenJobProgress({ job }) {
 function PostedJobSections({ job }) {
   const navigation = useNavigation();
   const isOwner = job.role === "owner";
+  const isOwnOpenJob = isOwner && job.status === "open";
 
   return (
     <>
       {job.assignment && <AssignmentSections job={job} />}
-      {isOwner && job.status === "open" && <OpenJobProgress job={job} />}
+      {isOwnOpenJob && !job.isExpired && <OpenJobProgress job={job} />}
+      {isOwnOpenJob && job.applicantCount > 0 && <ApplicantSection job={job} />}
       {job.myApplication && job.status !== "cancelled" && <MyApplicationCard job={job} />}
       <Card variant="list">
         <JobTimeRow job={job} />

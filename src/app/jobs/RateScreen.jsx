@@ -8,7 +8,13 @@ import FormSkeleton from "@/components/jobs/FormSkeleton";
 /** Rates the other party of the job `jobId`, or edits the user's rating of them. */
 export default function RateScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const appBar = <AppBar title={t("jobs.rate.title")} onClose={navigation.goBack} />;
+  const appBar = (
+    <AppBar
+      title={t("jobs.rate.title")}
+      offlineMessage={t("jobs.form.offline")}
+      onClose={navigation.goBack}
+    />
+  );
 
   return (
     <JobLoader

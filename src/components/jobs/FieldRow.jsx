@@ -1,12 +1,11 @@
 import { Children } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
-const MIN_SIDE_BY_SIDE_WIDTH = 340;
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 
 /** Lays fields out side by side, and stacks them on a narrow screen or with large text. */
 export default function FieldRow({ children }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const isSideBySide = !useIsNarrowWindow();
 
   return (
     <View className={isSideBySide ? "flex-row gap-3" : "gap-4"}>

@@ -15,6 +15,19 @@ import UserName from "@/components/common/UserName";
 import UrgencyBadge from "@/components/jobs/UrgencyBadge";
 import { useFormatters } from "@/hooks/useFormatters";
 
+function DetailLine({ icon, children }) {
+  return (
+    <View className="flex-row gap-1.5">
+      <View className="pt-0.5">
+        <Icon name={icon} size={15} color="foregroundMuted" />
+      </View>
+      <AppText variant="caption" className="flex-1">
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
 /**
  * An open job in a list.
  *
@@ -38,26 +51,20 @@ function JobCard({ job, onPress }) {
             )}
             {job.role === "other" && <UrgencyBadge startAt={job.startAt} />}
           </View>
-          <AppText variant="title">{formatMoney(job.feeKurus)}</AppText>
+          <AppText variant="heading" weight="bold" className="pt-px">
+            {formatMoney(job.feeKurus)}
+          </AppText>
         </View>
 
         <View className="gap-1">
           <AppText variant="heading" numberOfLines={2}>
             {job.title}
           </AppText>
-          <View className="flex-row items-center gap-1.5">
-            <Icon name="location-outline" size={15} color="foregroundMuted" />
-            <AppText variant="caption" className="flex-1">
-              {`${job.venueName} · ${job.district}, ${job.city}`}
-            </AppText>
-          </View>
-          <View className="flex-row items-center gap-1.5">
-            <Icon name="time-outline" size={15} color="foregroundMuted" />
-            <AppText variant="caption" className="flex-1">
-              <AppText variant="label">{formatDateTime(job.startAt)}</AppText>
-              {` · ${formatDuration(job.durationMin)}`}
-            </AppText>
-          </View>
+          <DetailLine icon="location-outline">{`${job.venueName} · ${job.district}, ${job.city}`}</DetailLine>
+          <DetailLine icon="time-outline">
+            <AppText variant="label">{formatDateTime(job.startAt)}</AppText>
+            {` · ${formatDuration(job.durationMin)}`}
+          </DetailLine>
         </View>
 
         <Divider className="my-1" />

@@ -6,13 +6,15 @@ import { useFormatters } from "@/hooks/useFormatters";
 export default function JobTimeRow({ job, hasVenueName = false }) {
   const { t } = useTranslation();
   const { formatDuration, formatLongDateTime } = useFormatters();
-  const duration = t("jobs.detail.duration", { duration: formatDuration(job.durationMin) });
+  const duration = formatDuration(job.durationMin);
 
   return (
     <ListRow
       icon="time-outline"
       title={formatLongDateTime(job.startAt)}
-      subtitle={hasVenueName ? `${job.venueName} · ${duration}` : duration}
+      subtitle={
+        hasVenueName ? `${job.venueName} · ${duration}` : t("jobs.detail.duration", { duration })
+      }
     />
   );
 }

@@ -23,6 +23,9 @@ export default function MyApplicationCard({ job }) {
       {status === "pending" && (
         <AppText variant="caption">{t("jobs.application.pendingHint")}</AppText>
       )}
+      {status === "rejected" && (
+        <AppText variant="caption">{t("jobs.application.rejectedHint")}</AppText>
+      )}
       {job.allowedActions.includes("apply") && (
         <AppText variant="caption">{t("jobs.application.applyAgainHint")}</AppText>
       )}

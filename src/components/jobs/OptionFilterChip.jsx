@@ -5,7 +5,7 @@ import { useDisclosure } from "@/hooks/useDisclosure";
 /** A filter whose `value` is one of `options`, or "" when it is unset. */
 export default function OptionFilterChip({
   title,
-  unfilteredLabel,
+  unfilteredOption,
   options,
   value,
   onOpen,
@@ -31,7 +31,7 @@ export default function OptionFilterChip({
         isVisible={sheet.isVisible}
         onClose={sheet.close}
         title={title}
-        options={[{ value: "", label: unfilteredLabel }, ...options]}
+        options={[{ ...unfilteredOption, value: "" }, ...options]}
         value={value}
         onChange={onChange}
       />

@@ -5,12 +5,14 @@ import { useTranslation } from "react-i18next";
 import Badge from "@/components/common/Badge";
 import { useNow } from "@/contexts/CurrentTimeContext";
 
-/** The time left until `startAt`. Renders nothing while a day or more remains. */
+const MAX_MINUTES_SINCE_START = 120;
+
+/** The time left until `startAt`, from a day before it until shortly after it. */
 export default function UrgencyBadge({ startAt }) {
   const { t } = useTranslation();
   const remainingMinutes = differenceInMinutes(startAt, useNow(), { roundingMethod: "ceil" });
 
-  if (remainingMinutes >= minutesInDay) {
+  if (remainingMinutes >= minutesInDay || remainingMinutes < -MAX_MINUTES_SINCE_START) {
     return null;
   }
   return <Badge tone="warning" label={getUrgencyLabel(remainingMinutes, t)} />;

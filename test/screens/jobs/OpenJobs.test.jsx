@@ -119,9 +119,7 @@ describe("the list", () => {
     await renderOpenJobs([], { handlers });
     await findCard();
 
-    await act(async () =>
-      screen.UNSAFE_getByType(FlashList.type ?? FlashList).props.onEndReached(),
-    );
+    await act(async () => screen.UNSAFE_getByType(FlashList.type).props.onEndReached());
 
     expect(await screen.findByText("File a petition")).toBeOnTheScreen();
     expect(await findCard()).toBeOnTheScreen();

@@ -5,7 +5,7 @@ test.each([
   ["other", "assigned", [], []],
   ["applicant", "open", ["withdraw"], ["withdraw", "message"]],
   ["owner", "open", ["edit", "assign", "cancel"], ["edit", "cancel"]],
-  ["owner", "assigned", ["cancel", "unassign"], ["cancel"]],
+  ["owner", "assigned", ["cancel", "unassign"], []],
   [
     "owner",
     "done_claimed",
