@@ -35,6 +35,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     infoPlist: { ...USAGE_DESCRIPTIONS.en, CFBundleAllowMixedLocalizations: true },
   },
   android: {

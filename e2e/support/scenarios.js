@@ -8,12 +8,24 @@ const SERVER_ERROR_RESPONSE = {
   json: { status: 500, code: "internal_error", title: "Internal error", detail: "Simulated." },
 };
 
-/** Creates a route handler that leaves requests pending until `fail()`, then answers with 500. */
-function createFaultInjector() {
+/** Keeps the app's request timeout from ending a loading state that is still being inspected. */
+function disableRequestTimeout() {
+  Object.defineProperty(XMLHttpRequest.prototype, "timeout", { set() {} });
+}
+
+/** Leaves the requests that `matchesUrl` selects pending until `fail()`, then answers with 500. */
+function createFaultInjector(matchesUrl) {
   let fail;
   const failure = new Promise((resolve) => (fail = resolve));
 
-  return { fail, handleRoute: (route) => failure.then(() => route.fulfill(SERVER_ERROR_RESPONSE)) };
+  async function install(page) {
+    await page.addInitScript(disableRequestTimeout);
+    await page.route(matchesUrl, (route) =>
+      failure.then(() => route.fulfill(SERVER_ERROR_RESPONSE)),
+    );
+  }
+
+  return { install, fail };
 }
 
 async function inspectRequestStates(page, faultInjector, inspectState) {
@@ -63,11 +75,12 @@ export function defineScenario(name, scenario) {
 
   test(name, async ({ server, createUser, openApp, advanceTimeTo }, { project }) => {
     const data = (await setUp?.({ server, createUser, advanceTimeTo })) ?? {};
-    const faultInjector = createFaultInjector();
-    const isScreenRequest = (url) => url.origin === server.url && requestPath.test(url.pathname);
+    const faultInjector = createFaultInjector(
+      (url) => url.origin === server.url && requestPath.test(url.pathname),
+    );
     const page = await openApp(data.user, {
       path: data.path,
-      beforeLaunch: (page) => requestPath && page.route(isScreenRequest, faultInjector.handleRoute),
+      beforeLaunch: requestPath && faultInjector.install,
       ...data.appOptions,
     });
     const inspectState = (state) => STATE_INSPECTORS[project.name](page, `${name}.${state}`);

@@ -1,16 +1,15 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import AppText from "@/components/common/AppText";
 import Badge from "@/components/common/Badge";
 import Card from "@/components/common/Card";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { getCalendarAppearance } from "@/styles/calendarAppearance";
 import { getTimeKey } from "@/utils/turkeyTime";
 
-/** Below this window width, in units of unscaled text, the badge moves under the title. */
-const MIN_INLINE_BADGE_WIDTH = 350;
 const TABULAR_DIGITS = { fontVariant: ["tabular-nums"] };
 
 function listDetails({ venueName, state, status, alarms, notes }, t) {
@@ -26,8 +25,7 @@ function listDetails({ venueName, state, status, alarms, notes }, t) {
 /** @param {{ item: import("@/utils/alarmSchedule").CalendarItem, onPress: (jobId: string) => void }} props */
 function CalendarItemCard({ item, onPress }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasInlineBadge = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const hasInlineBadge = !useIsNarrowWindow();
   const { labelKey, tone, markerClassName } = getCalendarAppearance(item);
   const isActive = item.state === "active";
   const textColor = isActive ? "foreground" : "foregroundMuted";
