@@ -3,6 +3,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import EmptyState from "@/components/common/EmptyState";
+import ListCell from "@/components/common/ListCell";
 import SectionHeader from "@/components/common/SectionHeader";
 import ProvinceRow from "@/components/memberships/ProvinceRow";
 import { GUTTER } from "@/styles/spacing";
@@ -48,6 +49,7 @@ export default function ProvinceList({
       renderItem={renderRow}
       keyExtractor={getRowId}
       getItemType={getRowType}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
