@@ -75,7 +75,7 @@ test("a block ends the assignment between the two, after saying so", async ({
 
   await page.getByRole("alertdialog").getByRole("button", { name: "Block" }).click();
 
-  await expect(page.getByText("You have blocked this member.")).toBeVisible();
+  await expect(page.getByText("You have blocked this member")).toBeVisible();
   expect(await owner.get(`/jobs/${job.id}`)).toMatchObject({ status: "open", assigneeId: null });
 });
 

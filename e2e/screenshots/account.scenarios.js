@@ -132,7 +132,7 @@ defineScenario("user-profile", {
     },
     blocked: async (page) => {
       await pressButton(page, "Block");
-      await page.getByText("You have blocked this member.").waitFor();
+      await page.getByText("You have blocked this member").waitFor();
     },
     "blocked-list": async (page) => {
       await openDeepLink(page, "settings");

@@ -38,9 +38,14 @@ async function verifyConnection(action, { dispatch, getState, extra, subscribe, 
 
 /** Probes every `PROBE_INTERVAL_MS`, or sooner on request, until the API answers. */
 async function waitForConnection(action, { dispatch, extra, condition, pause }) {
-  do {
-    await condition(connectionCheckRequested.match, PROBE_INTERVAL_MS);
-  } while (!(await pause(isApiReachable(extra.httpClient))));
+  const intervalId = setInterval(() => dispatch(connectionCheckRequested()), PROBE_INTERVAL_MS);
+  try {
+    do {
+      await condition(connectionCheckRequested.match);
+    } while (!(await pause(isApiReachable(extra.httpClient))));
+  } finally {
+    clearInterval(intervalId);
+  }
   dispatch(connectionRestored());
 }
 

@@ -43,7 +43,7 @@ export default function SignInScreen({ navigation }) {
         </NavigationBarSurface>
 
         <View
-          className="rounded-t-[36px] bg-surface px-6 pt-7"
+          className="-mx-px rounded-t-[36px] border border-b-0 border-outline bg-surface px-6 pt-7"
           style={{ paddingBottom: insets.bottom + 4 }}
         >
           <EmailForm onCodeSent={(email) => navigation.navigate("SignInCode", { email })} />

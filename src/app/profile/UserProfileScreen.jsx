@@ -6,13 +6,14 @@ import UnblockButton from "@/app/safety/UnblockButton";
 import { useSafetyActions } from "@/app/safety/useSafetyActions";
 import ActionFooter from "@/components/common/ActionFooter";
 import AppBar from "@/components/common/AppBar";
+import EmptyState from "@/components/common/EmptyState";
 import IconButton from "@/components/common/IconButton";
 import MenuSheet from "@/components/common/MenuSheet";
-import NoticeBanner from "@/components/common/NoticeBanner";
 import QueryContent from "@/components/common/QueryContent";
 import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
 import SkeletonList from "@/components/common/SkeletonList";
+import ProfileHeaderSkeleton from "@/components/profile/ProfileHeaderSkeleton";
 import ProfileIdentity from "@/components/profile/ProfileIdentity";
 import ProfileStatistics from "@/components/profile/ProfileStatistics";
 import UserFactsCard from "@/components/profile/UserFactsCard";
@@ -33,7 +34,16 @@ export default function UserProfileScreen({ navigation, route }) {
   const refetchProfile = () => Promise.all([userQuery.refetch(), reviewProps.query.refetch()]);
 
   function renderDetails() {
-    if (user.isBlocked) return <NoticeBanner icon="ban" message={t("safety.block.notice")} />;
+    if (user.isBlocked) {
+      return (
+        <EmptyState
+          icon="ban-outline"
+          title={t("safety.block.blockedTitle")}
+          message={t("safety.block.blockedMessage")}
+          className="-mt-8"
+        />
+      );
+    }
     return (
       <>
         <UserFactsCard user={user} />
@@ -62,9 +72,10 @@ export default function UserProfileScreen({ navigation, route }) {
       >
         {user ? <ProfileIdentity user={user} /> : null}
         {user ? <ProfileStatistics user={user} /> : null}
+        {user || userQuery.isError ? null : <ProfileHeaderSkeleton />}
       </AppBar>
       <ScrollContent onRefresh={refetchProfile} hasBottomInset>
-        <QueryContent query={userQuery} skeleton={<SkeletonList />}>
+        <QueryContent query={userQuery} skeleton={<SkeletonList count={2} />}>
           {renderDetails}
         </QueryContent>
       </ScrollContent>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import AppText from "@/components/common/AppText";
 import ConfirmDialog from "@/components/common/ConfirmDialog";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -38,13 +39,13 @@ export default function BlockUserDialog({ user, onBlocked, onClose }) {
       isVisible
       isDestructive
       title={t("safety.block.title", { name })}
-      message={t("safety.block.message")}
       confirmLabel={t("safety.block.confirm")}
       isLoading={isRunning || userQuery.isFetching}
       onConfirm={handleConfirm}
       onClose={onClose}
     >
       {assignmentWarning ? <NoticeBanner message={assignmentWarning} /> : null}
+      <AppText color="foregroundMuted">{t("safety.block.message")}</AppText>
     </ConfirmDialog>
   );
 }

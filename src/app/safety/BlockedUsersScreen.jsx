@@ -4,20 +4,26 @@ import { useTranslation } from "react-i18next";
 import UnblockButton from "@/app/safety/UnblockButton";
 import AppBar from "@/components/common/AppBar";
 import EmptyState from "@/components/common/EmptyState";
+import InitialsAvatar from "@/components/common/InitialsAvatar";
 import PagedList from "@/components/common/PagedList";
+import RowLayout from "@/components/common/RowLayout";
 import Screen from "@/components/common/Screen";
 import SkeletonList from "@/components/common/SkeletonList";
-import UserRow from "@/components/common/UserRow";
+import UserName from "@/components/common/UserName";
 import { usePagedItems } from "@/hooks/usePagedItems";
 import { useListBlocksInfiniteQuery } from "@/store/safetyApi";
 
 const BlockedUserRow = memo(function BlockedUserRow({ user }) {
   // The key resets the button's busy state when the list recycles the row for another user.
+  const unblockButton = (
+    <UnblockButton key={user.id} user={user} variant="secondary" size="small" />
+  );
+
   return (
-    <UserRow
-      user={user}
-      action={<UnblockButton key={user.id} user={user} variant="secondary" size="small" />}
-    />
+    <RowLayout action={unblockButton}>
+      <InitialsAvatar user={user} />
+      <UserName user={user} numberOfLines={2} />
+    </RowLayout>
   );
 });
 

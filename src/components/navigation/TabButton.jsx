@@ -1,12 +1,14 @@
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import AppText from "@/components/common/AppText";
 import CountBadge from "@/components/common/CountBadge";
 import Icon from "@/components/common/Icon";
+import { palettes } from "@/styles/palette";
 
 // Five labels share 320 points, so they keep their size. iOS enlarges one on a long press.
 const LABEL_STYLE = { fontSize: 11, lineHeight: 16 };
+// The bar is dark in both colour schemes.
+const DOT_STYLE = { backgroundColor: palettes.dark.success };
 
 /** `statusLabel` says in words what `badgeCount` or `hasDot` shows. */
 export default function TabButton({
@@ -18,7 +20,6 @@ export default function TabButton({
   isSelected,
   onPress,
 }) {
-  const { t } = useTranslation();
   const color = isSelected ? "foreground" : "foregroundMuted";
 
   return (
@@ -35,9 +36,7 @@ export default function TabButton({
         <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
         <CountBadge count={badgeCount} className="absolute -right-3 -top-1" />
         {hasDot ? (
-          <View className="absolute -right-2 -top-1">
-            <Icon name="ellipse" size={12} color="verified" />
-          </View>
+          <View className="absolute -right-2 -top-0.5 h-2.5 w-2.5 rounded-full" style={DOT_STYLE} />
         ) : null}
       </View>
       <AppText

@@ -13,7 +13,7 @@ export default function UserFactsCard({ user }) {
       {user.isVerified ? (
         <ListRow
           icon="shield-checkmark"
-          tone="success"
+          tone="info"
           title={t("common.verified")}
           subtitle={t("profile.user.verifiedDetail")}
         />
