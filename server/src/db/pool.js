@@ -15,6 +15,8 @@ export function createPool({ databaseUrl, databasePoolSize }, logger) {
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // JIT compilation takes longer than any of these short queries.
+    options: "-c jit=off",
     types,
   });
 

@@ -1,14 +1,17 @@
+import { hash } from "node:crypto";
+
 /** @typedef {import("pg").Pool | import("pg").PoolClient} Database */
 /** @typedef {import("sql-template-tag").Sql} Statement */
 
 /**
  * @param {Database} database
  * @param {Statement} statement
- * @param {{ name?: string }} [options] `name` prepares the statement once per connection, so its
- *   text must be the same on every call.
+ * @param {{ prepare?: boolean }} [options] `prepare` parses each distinct text once per connection
+ *   and lets PostgreSQL reuse its plan. Use it only for a statement with few variants of its text.
  */
-export async function queryRows(database, statement, { name } = {}) {
-  const { rows } = await database.query({ name, text: statement.text, values: statement.values });
+export async function queryRows(database, { text, values }, { prepare = false } = {}) {
+  const name = prepare ? hash("sha1", text) : undefined;
+  const { rows } = await database.query({ name, text, values });
   return rows;
 }
 

@@ -57,6 +57,7 @@ export async function resetDatabase() {
     FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`);
   await pool.query(`
     TRUNCATE ${rows[0].tableList};
+    SELECT graphile_worker.force_unlock_workers(ARRAY(SELECT locked_by FROM graphile_worker.jobs));
     SELECT FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))`);
 }
 

@@ -1,25 +1,36 @@
 import sql, { raw } from "sql-template-tag";
 import { queryRow } from "../../db/query.js";
 
-/**
- * The one rule for who may see whom. Selects the ids of the users hidden from `viewerId`: those who
- * are suspended or deleted, those whom the viewer has blocked, and those who have blocked the viewer.
- *
- * @param {string | import("sql-template-tag").Sql} viewerId An id, or an expression that gives one.
- */
-export function buildHiddenUserIdsSql(viewerId) {
+function buildInactiveSql(userAlias) {
+  return raw(`(${userAlias}.suspended_at IS NOT NULL OR ${userAlias}.deleted_at IS NOT NULL)`);
+}
+
+function buildBlockedIdsSql(viewerId) {
   return sql`
-    SELECT id FROM users AS inactive_users WHERE suspended_at IS NOT NULL OR deleted_at IS NOT NULL
-    UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
     UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}`;
 }
 
-/** True if `viewerId` may see the `users` row aliased `userAlias`. */
+/**
+ * The one rule for who may see whom: the `users` row `userAlias` is neither suspended nor deleted,
+ * and neither that user nor the viewer has blocked the other.
+ *
+ * @param {string | import("sql-template-tag").Sql} viewerId An id, or an expression that gives one.
+ * @param {string} userAlias
+ */
 export function buildVisibilitySql(viewerId, userAlias) {
-  return sql`(NOT EXISTS (
-    SELECT FROM (${buildHiddenUserIdsSql(viewerId)}) AS hidden_users
-    WHERE hidden_users.id = ${raw(userAlias)}.id
-  ))`;
+  // NOT IN reads the viewer's blocks once, as a hashed subplan.
+  return sql`(
+    NOT ${buildInactiveSql(userAlias)}
+    AND ${raw(userAlias)}.id NOT IN (${buildBlockedIdsSql(viewerId)})
+  )`;
+}
+
+/** Selects the ids that fail `buildVisibilitySql`, for counting rows without reading their users. */
+export function buildHiddenUserIdsSql(viewerId) {
+  return sql`
+    SELECT id FROM users WHERE ${buildInactiveSql("users")}
+    UNION ALL ${buildBlockedIdsSql(viewerId)}`;
 }
 
 export async function canSeeUser(database, viewerId, userId) {

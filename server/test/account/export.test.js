@@ -1,0 +1,47 @@
+import { beforeAll, expect, test } from "vitest";
+import { createActiveUsers, PERSONAL_FIELDS } from "./accountFixture.js";
+
+let user;
+let colleague;
+
+beforeAll(async () => {
+  ({ user, colleague } = await createActiveUsers());
+});
+
+test("contains every personal field", async () => {
+  const { body } = await user.get("/me/export");
+
+  expect(body.profile).toMatchObject({ ...PERSONAL_FIELDS, phone: user.phone });
+});
+
+test("contains what the user wrote", async () => {
+  const { body } = await user.get("/me/export");
+
+  expect(body).toMatchObject({
+    caseDetails: [{ instructions: "PrivateToUser case" }],
+    notes: [{ text: "PrivateToUser note" }],
+    sentMessages: [{ text: "PrivateToUser message" }],
+    uploadedFiles: [{ fileName: "PrivateToUser.pdf" }],
+    abuseReports: [{ note: "PrivateToUser report" }],
+  });
+});
+
+test("has rows in every section for a user of every feature", async () => {
+  const { body } = await user.get("/me/export").expect(200);
+
+  expect(Object.keys(body).filter((section) => body[section].length === 0)).toEqual([]);
+});
+
+test("contains nothing that is private to another user", async () => {
+  const privateValues = [...Object.values(PERSONAL_FIELDS), "PrivateToUser"];
+
+  const { text } = await colleague.get("/me/export").expect(200);
+
+  expect(privateValues.filter((value) => text.includes(value))).toEqual([]);
+});
+
+test("contains no push token or store receipt", async () => {
+  const { text } = await user.get("/me/export").expect(200);
+
+  expect(text).not.toMatch(/push-token|fake:/);
+});
