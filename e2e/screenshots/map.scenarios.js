@@ -1,0 +1,121 @@
+import { expect } from "../support/fixtures.js";
+import { createCompletedJob, postJob } from "../support/jobs.js";
+import { defineScenario } from "../support/scenarios.js";
+import { buildLocationOptions, createVenue, getPin, startPresence } from "../support/venues.js";
+
+const LONG_NAME =
+  "T.C. Çankaya Kaymakamlığı İlçe Emniyet Müdürlüğü Şehit Erkan Ataman Polis Merkezi Amirliği";
+
+const getButton = (page, name) => page.getByRole("button", { name });
+
+async function setUpVenues({ createUser, server }) {
+  const courthouse = await createVenue(server);
+  const bar = await createVenue(server, {
+    kind: "bar",
+    name: "Ankara Barosu",
+    lat: 39.9345,
+    lng: 32.864,
+  });
+  await createVenue(server, {
+    kind: "police",
+    name: "Kızılay Polis Merkezi",
+    lat: 39.9255,
+    lng: 32.847,
+  });
+  await createVenue(server, { kind: "police", name: LONG_NAME, lat: 39.9355, lng: 32.8445 });
+
+  const user = await createUser();
+  for (const [index, venue] of [courthouse, courthouse, courthouse, bar].entries()) {
+    const colleague = await createUser();
+    const job = await createCompletedJob({ owner: user, assignee: colleague });
+    if (index !== 1) await user.post(`/jobs/${job.id}/rate`, { stars: 5 - (index % 3) / 2 });
+    await startPresence(colleague, venue, { durationHours: 6 - index });
+  }
+  return { user, job: await postJob(user, { venueId: courthouse.id }) };
+}
+
+async function pressAndWait(page, buttonName, expectedText) {
+  await getButton(page, buttonName).click();
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+}
+
+async function openPresenceSheet(page) {
+  await page.getByRole("switch", { name: "Be visible here" }).click();
+  await expect(page.getByText("For how long?")).toBeVisible();
+}
+
+defineScenario("map", {
+  setUp: async (fixtures) => ({ ...(await setUpVenues(fixtures)), path: "map" }),
+  requestPath: /^\/venues$/,
+  getContent: (page) => getPin(page, "Ankara Adliyesi"),
+  states: {
+    expanded: (page) => getButton(page, "Expand list").click(),
+    "no-match": async (page) => {
+      await page.getByRole("searchbox").fill("Van");
+      await expect(page.getByText("No matching venues")).toBeVisible();
+    },
+    "long-text": async (page) => {
+      await page.getByRole("searchbox").clear();
+      await pressAndWait(page, /^T\.C\. Çankaya/, "Nobody is visible here now");
+    },
+    "too-far": async (page) => {
+      await openPresenceSheet(page);
+      await pressAndWait(page, /^Be visible until/, /^You are .* from this venue/);
+    },
+    venue: async (page) => {
+      await getButton(page, "Close").click();
+      await getButton(page, "Back to venues").click();
+      await pressAndWait(page, /^Ankara Adliyesi/, "Av. Deniz Şahin");
+    },
+    duration: openPresenceSheet,
+    visible: async (page) => {
+      await pressAndWait(page, /^Be visible until/, "4 here now");
+      await page.getByTestId("map").dispatchEvent("wheel", { deltaY: -500 });
+      await expect(getPin(page, "Av. Deniz Şahin")).toBeVisible();
+    },
+  },
+});
+
+defineScenario("map-location-denied", {
+  setUp: async (fixtures) => ({
+    ...(await setUpVenues(fixtures)),
+    path: "map",
+    appOptions: buildLocationOptions({ isGranted: false }),
+  }),
+  getContent: (page) => getPin(page, "Ankara Adliyesi"),
+});
+
+defineScenario("job-venue", {
+  setUp: async (fixtures) => {
+    const { user, job } = await setUpVenues(fixtures);
+    return { user, path: `jobs/${job.id}` };
+  },
+  getContent: (page) => getButton(page, "Show on map"),
+  states: {
+    location: (page) => pressAndWait(page, "Show on map", "Open in Maps"),
+    linked: async (page) => {
+      await getButton(page, "Back").click();
+      await pressAndWait(page, "Edit", "Venue on map");
+    },
+    suggestions: async (page) => {
+      await page.getByRole("textbox", { name: "Venue" }).fill("ankara");
+      await expect(getButton(page, /^Ankara Barosu/)).toBeVisible();
+    },
+    picker: async (page) => {
+      await getButton(page, "Pick on map").click();
+      await expect(getPin(page, "Ankara Adliyesi")).toBeVisible();
+    },
+    "picker-search": async (page) => {
+      await page.getByRole("searchbox").fill("polis");
+      await expect(getButton(page, /^Kızılay/)).toBeVisible();
+    },
+    "picker-venue": (page) => pressAndWait(page, /^T\.C\. Çankaya/, "Use this venue"),
+    "picker-point": async (page) => {
+      await page
+        .getByTestId("map")
+        .last()
+        .click({ position: { x: 90, y: 90 } });
+      await expect(getButton(page, "Use this point")).toBeVisible();
+    },
+  },
+});
