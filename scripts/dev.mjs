@@ -2,7 +2,8 @@
 import { spawn } from "node:child_process";
 import { existsSync } from "node:fs";
 import { createInterface } from "node:readline";
-import { fileURLToPath } from "node:url";
+
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "./expoCli.mjs";
 
 const METRO_PORT = process.env.METRO_PORT ?? "8081";
 const LISTENING_MESSAGE = /listening on (?<url>\S+)/;
@@ -23,18 +24,11 @@ function startNodeProcess(commandArguments, options) {
 }
 
 function startMetro(apiPort) {
-  const expoPath = fileURLToPath(import.meta.resolve("expo/bin/cli"));
-
   // NativeWind resolves its output against the working directory, which must be the project root.
-  startNodeProcess([expoPath, "start", "--dev-client", "--port", METRO_PORT], {
+  startNodeProcess([EXPO_CLI_PATH, "start", "--dev-client", "--port", METRO_PORT], {
     cwd: "dev",
     stdio: "inherit",
-    env: {
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      ...process.env,
-      EXPO_PUBLIC_API_PORT: apiPort,
-    },
+    env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: apiPort },
   });
 }
 
