@@ -2,6 +2,7 @@ const IGNORED_MESSAGES = [
   // Chromium logs every refused or failed request, including those that the app handles.
   /^Failed to load resource/,
   /^WebSocket connection to .* failed/,
+  /^WebSocket is already in CLOSING or CLOSED state/,
   // Notices of libraries that concern only the browser.
   /^\[expo-notifications\] Listening to push token changes/,
   /^props\.pointerEvents is deprecated/,

@@ -20,6 +20,14 @@ async function proxyApiSockets(context) {
   });
 }
 
+// Playwright's Date constructor ignores subclasses, so a TZDate would use the device's time zone.
+function restoreDateSubclassing() {
+  globalThis.Date = new Proxy(Date, {
+    construct: (ClockDate, dateArguments, { prototype }) =>
+      Object.setPrototypeOf(new ClockDate(...dateArguments), prototype),
+  });
+}
+
 /** Creates a browser context whose app uses the server at `apiUrl`, signed in with `token`. */
 export async function createDevice(browser, { appUrl, apiUrl, token, storage, time, ...options }) {
   const entries = { "yerime.dev.apiUrl": apiUrl, "yerime.dev.sessionToken": token, ...storage };
@@ -32,6 +40,7 @@ export async function createDevice(browser, { appUrl, apiUrl, token, storage, ti
   });
 
   await context.clock.install({ time });
+  await context.addInitScript(restoreDateSubclassing);
   await proxyApiSockets(context);
   // Against a running preview, saving a file must not reload the page under test.
   await context.routeWebSocket(METRO_SOCKET_URL, () => {});

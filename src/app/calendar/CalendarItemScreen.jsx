@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import AlarmSection from "@/app/calendar/AlarmSection";
 import NoteSection from "@/app/calendar/NoteSection";
 import CalendarItemHeadline from "@/components/calendar/CalendarItemHeadline";
+import CalendarItemSkeleton from "@/components/calendar/CalendarItemSkeleton";
 import JobLinkCard from "@/components/calendar/JobLinkCard";
 import AppBar from "@/components/common/AppBar";
 import EmptyState from "@/components/common/EmptyState";
 import QueryContent from "@/components/common/QueryContent";
 import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
-import SkeletonList from "@/components/common/SkeletonList";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useUpcomingJobs } from "@/hooks/useUpcomingJobs";
 import { useGetCalendarItemQuery } from "@/store/calendarApi";
@@ -59,7 +59,7 @@ export default function CalendarItemScreen({ navigation, route }) {
             onAction={() => navigation.popTo("Tabs", { screen: "Calendar" })}
           />
         ) : (
-          <QueryContent query={query} skeleton={<SkeletonList />}>
+          <QueryContent query={query} skeleton={<CalendarItemSkeleton />}>
             {renderSections}
           </QueryContent>
         )}

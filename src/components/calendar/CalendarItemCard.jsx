@@ -12,10 +12,9 @@ import { getTimeKey } from "@/utils/turkeyTime";
 
 const TABULAR_DIGITS = { fontVariant: ["tabular-nums"] };
 
-function listDetails({ venueName, state, status, alarms, notes }, t) {
+function listDetails({ state, status, alarms, notes }, t) {
   const isActive = state === "active";
   return [
-    venueName,
     isActive && status === "open" && t("calendar.item.notAssigned"),
     isActive && alarms.length > 0 && t("calendar.alarms.count", { count: alarms.length }),
     notes.length > 0 && t("calendar.notes.count", { count: notes.length }),
@@ -32,10 +31,17 @@ function CalendarItemCard({ item, onPress }) {
   const startTime = getTimeKey(item.startAt);
   const endTime = getTimeKey(addMinutes(new Date(item.startAt), item.durationMin));
   const details = listDetails(item, t);
+  const labelParts = [
+    `${startTime} – ${endTime}`,
+    item.title,
+    t(labelKey),
+    item.venueName,
+    ...details,
+  ];
 
   return (
     <Card
-      aria-label={[`${startTime} – ${endTime}`, item.title, t(labelKey), ...details].join(", ")}
+      aria-label={labelParts.join(", ")}
       onPress={() => onPress(item.id)}
       className="flex-row items-center gap-3"
     >
@@ -61,8 +67,13 @@ function CalendarItemCard({ item, onPress }) {
             {item.title}
           </AppText>
           <AppText variant="caption" numberOfLines={2}>
-            {details.join(" · ")}
+            {item.venueName}
           </AppText>
+          {details.length > 0 ? (
+            <AppText variant="caption" weight="medium">
+              {details.join(" · ")}
+            </AppText>
+          ) : null}
         </View>
         <Badge label={t(labelKey)} tone={tone} />
       </View>
