@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedOptions = {
   roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
+  testEnvironment: "<rootDir>/test/support/timeZoneEnvironment.js",
   resolver: "react-native-worklets/jest/resolver",
   moduleNameMapper: {
     "\\.css$": "<rootDir>/test/support/cssStub.js",

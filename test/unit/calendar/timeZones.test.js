@@ -1,4 +1,3 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { i18n } from "@/locales/i18n";
 import { computeAlarmNotifications } from "@/utils/alarmSchedule";
 import {
