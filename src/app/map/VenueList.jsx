@@ -8,11 +8,10 @@ import OpenStreetMapCredit from "@/components/map/OpenStreetMapCredit";
 import PanelList from "@/components/map/PanelList";
 import PanelMessage from "@/components/map/PanelMessage";
 import VenueRow from "@/components/map/VenueRow";
-import { useFormatters } from "@/hooks/useFormatters";
 import { refetchVenues } from "@/store/mapApi";
 import { getDistanceMeters } from "@/utils/geography";
 
-/** The venues nearest to `origin`, each with its distance from `position` if that is known. */
+/** The venues nearest to `origin`, each with its distance from `position`, or else `origin`. */
 export default function VenueList({
   origin,
   position,
@@ -24,7 +23,6 @@ export default function VenueList({
 }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { formatDistance } = useFormatters();
   const { query, venues } = useVenueSearch({ origin, kind, searchText });
   const emptyKey = searchText || kind ? "map.list.noMatch" : "map.list.empty";
   useLiveRefresh(query);
@@ -33,11 +31,12 @@ export default function VenueList({
     ({ item: venue }) => (
       <VenueRow
         venue={venue}
-        detail={position && formatDistance(getDistanceMeters(position, venue))}
+        distanceMeters={getDistanceMeters(position ?? origin, venue)}
+        isFromCenter={!position}
         onPress={onSelect}
       />
     ),
-    [formatDistance, onSelect, position],
+    [onSelect, origin, position],
   );
 
   return (

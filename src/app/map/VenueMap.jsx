@@ -38,10 +38,10 @@ export default function VenueMap({
   useLiveRefresh(query);
 
   // `data` keeps the pins of the previous viewport while the next one loads.
-  const pins = useMemo(
-    () => layOutPins(prioritizeVenues(query.data ?? [], selectedVenue), viewport.zoom),
-    [query.data, selectedVenue, viewport.zoom],
-  );
+  const pins = useMemo(() => {
+    const venues = (query.data ?? []).filter((venue) => !kind || venue.kind === kind);
+    return layOutPins(prioritizeVenues(venues, selectedVenue), viewport.zoom);
+  }, [kind, query.data, selectedVenue, viewport.zoom]);
   const pinMarkers = pins.map(({ id, point, venue, user }) => ({
     id,
     point,

@@ -19,7 +19,7 @@ import { ZOOM_LEVELS } from "@/styles/mapAppearance";
 export default function VenuePickerScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const hasMap = Boolean(useServices().MapView);
-  const mapCamera = useMapCamera(useDefaultCamera({ ...params, zoom: ZOOM_LEVELS.venue }));
+  const mapCamera = useMapCamera(useDefaultCamera(params));
   const { viewport, moveCamera } = mapCamera;
   const [searchText, setSearchText] = useState("");
   const [{ venue, point }, setSelection] = useState(

@@ -21,12 +21,8 @@ export function useMapScreen() {
   const [kind, setKind] = useState(null);
   const [searchText, setSearchText] = useState("");
   const [sheetSize, setSheetSize] = useState("half");
-  const userLocation = useUserLocation();
-  const { position, firstPosition } = userLocation;
-  const defaultCamera = useDefaultCamera({ point: firstPosition, zoom: ZOOM_LEVELS.district });
-  const mapCamera = useMapCamera(defaultCamera);
+  const mapCamera = useMapCamera(useDefaultCamera());
   const { viewport, moveCamera } = mapCamera;
-  const isNearUser = Boolean(position) && (!hasMap || isInViewport(position, viewport, width));
 
   function showPoint({ lat, lng }) {
     if (!hasMap) return;
@@ -37,6 +33,13 @@ export function useMapScreen() {
     setSheetSize("half");
     showPoint(venue);
   });
+  const userLocation = useUserLocation({
+    onRelocate(nextPosition) {
+      if (!selection.venueId) showPoint(nextPosition);
+    },
+  });
+  const { position } = userLocation;
+  const isNearUser = Boolean(position) && (!hasMap || isInViewport(position, viewport, width));
 
   return {
     ...selection,

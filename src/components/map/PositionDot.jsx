@@ -11,7 +11,7 @@ export default function PositionDot() {
       accessible
       role="img"
       aria-label={t("map.pins.position")}
-      className="h-10 w-10 items-center justify-center"
+      className="h-[72px] w-[72px] items-center justify-center"
     >
       <View className="absolute inset-0 rounded-full bg-position opacity-20" />
       <View

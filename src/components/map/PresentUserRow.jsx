@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import Badge from "@/components/common/Badge";
 import IconButton from "@/components/common/IconButton";
@@ -17,7 +18,16 @@ function ContactButton({ user, isLocked, ...buttonProps }) {
   const label = t(isLocked ? "map.venue.contactLocked" : "map.venue.contactUser", { name });
 
   if (isNarrow) {
-    return <IconButton variant="primary" icon={icon} label={label} {...buttonProps} />;
+    return (
+      <View>
+        <IconButton variant="primary" icon="chatbubble" label={label} {...buttonProps} />
+        {isLocked ? (
+          <View className="pointer-events-none absolute -right-1 -top-1 h-5 w-5 items-center justify-center rounded-full bg-surface">
+            <Icon name={icon} size={12} />
+          </View>
+        ) : null}
+      </View>
+    );
   }
   return (
     <PillButton

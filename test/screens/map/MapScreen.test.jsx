@@ -2,7 +2,6 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { ZOOM_LEVELS } from "@/styles/mapAppearance";
 
-import { FAKE_POSITIONS } from "../../../dev/fakes/fakeLocation";
 import { throwProblem } from "../../fakeApi/responses";
 import { buildPresence, buildVenue } from "../../fixtures/venues";
 import { findPin, findVenueRow, getMapCamera, panMap, renderMapScreen } from "./mapScreenActions";
@@ -82,6 +81,17 @@ describe("the venue list", () => {
     expect(screen.getByText(/offline/i)).toBeOnTheScreen();
     expect(await findVenueRow(courthouse)).toBeOnTheScreen();
   });
+
+  test("filters the loaded venues while offline", async () => {
+    const { setOnline, user } = await renderMapScreen({ state });
+    await findPin(courthouse);
+    await setOnline(false);
+
+    await user.press(screen.getByRole("radio", { name: "Police" }));
+
+    expect(await findVenueRow(station)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Ankara Adliyesi/)).not.toBeOnTheScreen();
+  });
 });
 
 describe("the map", () => {
@@ -91,7 +101,18 @@ describe("the map", () => {
     await findPin(courthouse);
 
     expect(screen.getByLabelText("Your position")).toBeOnTheScreen();
-    expect(getMapCamera().center).toEqual(FAKE_POSITIONS.atAnkaraCourthouse);
+    expect(getMapCamera().center).toEqual({ lat: 39.9301, lng: 32.8549 });
+  });
+
+  test("moves to a user who returns to the tab from another place", async () => {
+    const { navigationRef, services } = await renderMapScreen({ state });
+    const position = { lat: 41.068, lng: 28.98 };
+    await act(async () => navigationRef.navigate("Settings"));
+    services.location.changeSettings({ position });
+
+    await act(async () => navigationRef.goBack());
+
+    await waitFor(() => expect(getMapCamera().center).toEqual(position));
   });
 
   test("moves to the current position with the locate button", async () => {
