@@ -8,7 +8,7 @@ import { anonymous, clock, receiptValidators } from "../support/testServer.js";
 
 const BUNDLE_ID = "com.yerime.app";
 
-export const signer = await createAppStoreSigner();
+const signer = await createAppStoreSigner();
 
 export function configureAppStore({ allowSandbox }) {
   const { rootCertificate } = signer;

@@ -40,7 +40,7 @@ test.each(["ios", "android"])(
 );
 
 describe("an operator's grant", () => {
-  test("entitles only the user with that e-mail address", async () => {
+  test("entitles only the named user", async () => {
     const [user, otherUser] = await createUsers(2);
 
     await grantEntitlement(user, "cityAlerts", { days: 2 });

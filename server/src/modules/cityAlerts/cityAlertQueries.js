@@ -11,9 +11,10 @@ const BATCH_PRIORITY = 10;
 
 /**
  * Queues one `pushCityAlert` task for each `BATCH_SIZE` recipients of `jobId`. It is a single
- * statement, so either every batch is queued or none is.
+ * statement, so either every batch is queued or none is. `city` is the job's city; as a parameter
+ * it lets the planner estimate the number of followers.
  */
-export async function enqueueCityAlertBatches(database, { jobId, now }) {
+export async function enqueueCityAlertBatches(database, { jobId, city, now }) {
   await queryRows(
     database,
     sql`
@@ -23,6 +24,7 @@ export async function enqueueCityAlertBatches(database, { jobId, now }) {
         JOIN city_follows ON ${FOLLOW_MATCHES_JOB_SQL}
         JOIN users ON users.id = city_follows.user_id
         WHERE jobs.id = ${jobId}
+          AND city_follows.city = ${city}
           AND users.city_alerts_enabled
           AND ${buildEntitlementSql({ userId: sql`users.id`, entitlement: "cityAlerts", now })}
           AND ${buildVisibilitySql(sql`jobs.owner_id`, "users")}

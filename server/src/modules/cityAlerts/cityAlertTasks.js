@@ -10,8 +10,10 @@ export function enqueueCityAlerts(client, jobId) {
   return enqueueTask(client, "fanOutCityAlerts", { jobId });
 }
 
-export function fanOutCityAlerts({ pool, clock }, { jobId }) {
-  return enqueueCityAlertBatches(pool, { jobId, now: clock.now() });
+export async function fanOutCityAlerts({ pool, clock }, { jobId }) {
+  const now = clock.now();
+  const job = await findAlertJob(pool, { jobId, now });
+  if (job) await enqueueCityAlertBatches(pool, { jobId, city: job.city, now });
 }
 
 /** Sends one batch. After a retry, `collapseId` makes a phone show the alert once. */

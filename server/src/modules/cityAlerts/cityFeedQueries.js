@@ -11,7 +11,8 @@ const MAX_JOB_AGE_DAYS = 7;
 export async function listCityFeed(database, { viewerId, now, cursor, limit }) {
   const before = decodeCursor(cursor, ["timestamp", "uuid"]);
 
-  // The lateral join reads at most one page from the index of each followed city.
+  // The lateral join reads at most one page from the index of each followed city. The owner is
+  // checked in a subquery because, with a join, the planner reads and sorts the city's whole week.
   const rows = await queryRows(
     database,
     sql`
@@ -20,11 +21,15 @@ export async function listCityFeed(database, { viewerId, now, cursor, limit }) {
         FROM city_follows
         CROSS JOIN LATERAL (
           SELECT jobs.id, jobs.created_at
-          FROM jobs JOIN users AS owner ON owner.id = jobs.owner_id
+          FROM jobs
           WHERE ${FOLLOW_MATCHES_JOB_SQL}
-            AND ${buildOpenJobFilterSql({ viewerId, now })}
+            AND jobs.status = 'open'
             AND jobs.created_at > ${subDays(now, MAX_JOB_AGE_DAYS)}
             ${before ? sql`AND (jobs.created_at, jobs.id) < (${before[0]}, ${before[1]})` : empty}
+            AND (
+              SELECT ${buildOpenJobFilterSql({ viewerId, now })}
+              FROM users AS owner WHERE owner.id = jobs.owner_id
+            )
           ORDER BY jobs.created_at DESC, jobs.id DESC
           LIMIT ${limit + 1}
         ) AS newest

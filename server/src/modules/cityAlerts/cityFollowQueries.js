@@ -1,12 +1,15 @@
 import sql from "sql-template-tag";
 import { queryRow, queryRows } from "../../db/query.js";
 
-/** True if the row `city_follows` asks for the row `jobs`, which another user posted. */
+/**
+ * True if the row `city_follows` asks for the row `jobs`, which another user posted. An empty
+ * filter is tested with coalesce because, with OR, the planner expects almost no row to match.
+ */
 export const FOLLOW_MATCHES_JOB_SQL = sql`(
   city_follows.city = jobs.city
   AND city_follows.user_id <> jobs.owner_id
-  AND (city_follows.districts = '{}' OR jobs.district = ANY(city_follows.districts))
-  AND (city_follows.types = '{}' OR jobs.type = ANY(city_follows.types))
+  AND coalesce(jobs.district = ANY(nullif(city_follows.districts, '{}')), true)
+  AND coalesce(jobs.type = ANY(nullif(city_follows.types, '{}')), true)
 )`;
 
 export function getCityFollows(database, userId) {

@@ -4,8 +4,9 @@ import { ENTITLEMENT_NAMES } from "./productCatalog.js";
 
 /** The predicate that `userId`, a value or an SQL fragment, has `entitlement` at `now`. */
 export function buildEntitlementSql({ userId, entitlement, now }) {
-  return sql`EXISTS (
-    SELECT FROM entitlement_periods period
+  // Unlike EXISTS, a scalar subquery never becomes a join that reads every user's periods.
+  return sql`(
+    SELECT count(*) > 0 FROM entitlement_periods AS period
     WHERE period.user_id = ${userId}
       AND period.entitlement = ${entitlement}
       AND period.expires_at > ${now}
