@@ -1,6 +1,6 @@
 import { api, cursorPagingOptions } from "@/store/api";
 
-const cityAlertsApi = api.injectEndpoints({
+export const cityAlertsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getCityFollows: build.query({
       query: () => ({ url: "/me/city-follows" }),

@@ -14,8 +14,9 @@ export default function PaywallFooter({ paywall }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const { product, notice, isActive, isBusy, isPurchasing, isRestoring, purchase, restore } =
-    paywall;
+  const { product, productsQuery, notice, isActive } = paywall;
+  const { isBusy, isPurchasing, isRestoring, purchase, restore } = paywall;
+  const isPriceUnavailable = !isActive && !product && !productsQuery.isFetching;
 
   function renderAction() {
     if (isActive)
@@ -29,7 +30,12 @@ export default function PaywallFooter({ paywall }) {
         />
       );
     }
-    if (!product) return null;
+    if (!product) {
+      const { refetch, isFetching } = productsQuery;
+      return (
+        <PillButton label={t("common.actions.retry")} onPress={refetch} isLoading={isFetching} />
+      );
+    }
     return (
       <PillButton
         label={t("memberships.paywall.subscribe", { price: formatPrice(product, formatters) })}
@@ -50,7 +56,10 @@ export default function PaywallFooter({ paywall }) {
     />
   );
   return (
-    <ActionFooter footnote={footnote}>
+    <ActionFooter
+      caption={isPriceUnavailable ? t("memberships.paywall.noPrices") : undefined}
+      footnote={footnote}
+    >
       <View className="gap-3">
         {notice ? (
           <NoticeBanner

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import PillButton from "@/components/common/PillButton";
 import ManageSubscriptionButton from "@/components/memberships/ManageSubscriptionButton";
 import StatusCard from "@/components/memberships/StatusCard";
 import TermPicker from "@/components/memberships/TermPicker";
@@ -11,7 +10,7 @@ import { useIsOffline } from "@/contexts/OfflineContext";
  * The terms of the selected membership, or the reason why there are none. `activeSource` is set
  * while the user has it. The remaining props are those of TermPicker.
  */
-export default function PaywallOffer({ activeSource, productsQuery, ...pickerProps }) {
+export default function PaywallOffer({ activeSource, isLoading, ...pickerProps }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
 
@@ -28,7 +27,7 @@ export default function PaywallOffer({ activeSource, productsQuery, ...pickerPro
     );
   }
   if (pickerProps.products.length > 0) return <TermPicker {...pickerProps} />;
-  if (productsQuery.isFetching) return <TermPickerSkeleton />;
+  if (isLoading) return <TermPickerSkeleton />;
 
   const reason = isOffline ? "offline" : "unavailable";
   return (
@@ -36,13 +35,6 @@ export default function PaywallOffer({ activeSource, productsQuery, ...pickerPro
       icon={isOffline ? "cloud-offline-outline" : "storefront-outline"}
       title={t(`memberships.paywall.${reason}Title`)}
       message={t(`memberships.paywall.${reason}Message`)}
-    >
-      <PillButton
-        variant="secondary"
-        size="small"
-        label={t("common.actions.retry")}
-        onPress={productsQuery.refetch}
-      />
-    </StatusCard>
+    />
   );
 }

@@ -44,7 +44,7 @@ export default function PaywallScreen({ navigation, route }) {
           </View>
           <PaywallOffer
             activeSource={getActivePeriod(paywall.entitlement)?.source}
-            productsQuery={paywall.productsQuery}
+            isLoading={paywall.productsQuery.isFetching}
             products={paywall.products}
             termMonths={paywall.product?.termMonths}
             onChange={paywall.setTermMonths}

@@ -23,7 +23,10 @@ export function usePaywall(requestedEntitlement) {
     if (navigation.isFocused() && hasEntitlement(requestedEntitlement)) navigation.goBack();
   }
   const { purchase, isPurchasing, notices } = usePurchase({ onPurchased: closeIfGranted });
-  const { restore, isRestoring } = useRestore({ onRestored: closeIfGranted });
+  const { restore, isRestoring } = useRestore({
+    isAwaitingResult: notices[entitlement]?.isAwaitingResult,
+    onRestored: closeIfGranted,
+  });
 
   const isActive = entitlements[entitlement];
   const products = (productsQuery.currentData ?? []).filter(

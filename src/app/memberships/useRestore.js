@@ -5,14 +5,14 @@ import { STORE_ERROR_CODE, useRestorePurchasesMutation } from "@/store/membershi
 import { showErrorToast, showInfoToast, showSuccessToast } from "@/utils/toasts";
 
 /** Restores the store account's purchases and reports the outcome as a toast. */
-export function useRestore({ onRestored } = {}) {
+export function useRestore({ isAwaitingResult = false, onRestored } = {}) {
   const { t } = useTranslation();
   const [restorePurchases] = useRestorePurchasesMutation();
   const { runMutation, isRunning } = useMutationRunner();
 
   function handleResult(result) {
     if (result === "nothingToRestore") {
-      showInfoToast(t("memberships.outcomes.nothingToRestore"));
+      showInfoToast(t(`memberships.outcomes.${isAwaitingResult ? "stillPending" : result}`));
       return;
     }
     showSuccessToast(t("memberships.outcomes.restored"));

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import ActionFooter from "@/components/common/ActionFooter";
 import PillButton from "@/components/common/PillButton";
 import Sheet from "@/components/common/Sheet";
 import FilterChipGroup from "@/components/memberships/FilterChipGroup";
@@ -15,6 +16,11 @@ export default function CityFilterSheet({ follow, districts, onChange, onClose }
       title={follow.city}
       subtitle={t("memberships.filter.subtitle")}
       onClose={onClose}
+      footer={
+        <ActionFooter>
+          <PillButton label={t("common.actions.done")} onPress={onClose} />
+        </ActionFooter>
+      }
     >
       <FilterChipGroup
         title={t("memberships.filter.types")}
@@ -30,7 +36,6 @@ export default function CityFilterSheet({ follow, districts, onChange, onClose }
         values={follow.districts}
         onChange={(selectedDistricts) => onChange({ ...follow, districts: selectedDistricts })}
       />
-      <PillButton label={t("common.actions.done")} onPress={onClose} />
     </Sheet>
   );
 }

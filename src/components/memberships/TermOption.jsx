@@ -22,7 +22,7 @@ export default function TermOption({ product, savingPercent, ...cardProps }) {
       className="grow basis-2/5"
       {...cardProps}
     >
-      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-1">
+      <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-x-1">
         <AppText variant="label">{term}</AppText>
         {savingPercent > 0 ? (
           <Badge

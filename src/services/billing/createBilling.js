@@ -10,6 +10,7 @@ import { PRODUCTS } from "@/services/billing/productCatalog";
  * @property {(order: { productId: string, accountId: string }) => Promise<StoreResult>} buyProduct
  *   `accountId` becomes the App Store's `appAccountToken` or Google Play's `obfuscatedAccountId`.
  * @property {() => Promise<string[]>} listReceipts Those of the store account's current purchases.
+ *   It runs at every launch, so it must not prompt the user.
  *
  * @typedef {{ id: string, priceMicros: number, currencyCode: string }} StoreProduct
  * @typedef {{ status: "purchased" | "pending" | "cancelled", receipt?: string }} StoreResult
