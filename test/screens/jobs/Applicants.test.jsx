@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { createPage, throwProblem } from "../../fakeApi/responses";
 import { buildApplicant, buildGivenJob, buildOwnJob } from "../../fixtures/jobs";
 import { buildUserProfile } from "../../fixtures/users";
-import { findButton, leavePending, pressButton } from "./jobScreenHelpers";
+import { findButton, leavePending, pressButton, pullToRefresh } from "./jobScreenHelpers";
 import { renderJobDetail } from "./renderJobDetail";
 
 const APPLICATIONS_ROUTE = "GET /jobs/{id}/applications";
@@ -64,6 +64,16 @@ describe("the applicant list", () => {
     await pressButton("Retry");
 
     expect(await findButton("Assign Av. Deniz Şahin")).toBeOnTheScreen();
+  });
+
+  test("is reloaded by pull to refresh", async () => {
+    const { fakeApi, job } = await renderApplicants();
+    await findButton("Assign Av. Deniz Şahin");
+    fakeApi.state.applicants.push(buildApplicant({ jobId: job.id, ...SECOND_APPLICATION }));
+
+    await pullToRefresh();
+
+    expect(await findButton("Assign Av. Burak Öz")).toBeOnTheScreen();
   });
 
   test("opens a thread with an applicant", async () => {

@@ -96,6 +96,7 @@ describe("actions", () => {
     ["Edit", "JobForm", "jobId", buildOwnJob()],
     ["Change date", "JobForm", "jobId", buildOwnJob({ isExpired: true })],
     ["Post again", "JobForm", "sourceJobId", buildOwnJob({ status: "cancelled" })],
+    [/^Notes and alarms/, "CalendarItem", "jobId", buildTakenJob()],
     ["Rate", "Rate", "jobId", buildTakenJob({ status: "completed" })],
   ])("%s opens %s with %s", async (buttonName, routeName, paramName, job) => {
     const { getCurrentRoute } = await renderJobDetail(job);

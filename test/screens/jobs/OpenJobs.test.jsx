@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import JobsScreen from "@/app/jobs/JobsScreen";
@@ -40,6 +39,16 @@ describe("a card", () => {
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
+
+  test.each(["2027-01-12T09:00:00+03:00", "2027-01-11T06:59:00+03:00"])(
+    "has no urgency badge for the start %s",
+    async (startAt) => {
+      await renderOpenJobs([buildJob({ startAt })]);
+      await findCard();
+
+      expect(screen.queryByText(/^(Now|In \d+)/)).not.toBeOnTheScreen();
+    },
+  );
 
   test("opens Job Detail", async () => {
     const job = buildJob();
@@ -117,9 +126,9 @@ describe("the list", () => {
           : { items: [buildJob()], nextCursor: "1" },
     };
     await renderOpenJobs([], { handlers });
-    await findCard();
+    const lastCard = await findCard();
 
-    await act(async () => screen.UNSAFE_getByType(FlashList.type).props.onEndReached());
+    await act(async () => fireEvent(lastCard, "endReached"));
 
     expect(await screen.findByText("File a petition")).toBeOnTheScreen();
     expect(await findCard()).toBeOnTheScreen();

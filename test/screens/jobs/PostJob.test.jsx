@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import JobFormScreen from "@/app/jobs/JobFormScreen";
+
 import { handlers as jobHandlers } from "../../fakeApi/jobsHandlers";
 import { throwFieldError, throwProblem, throwTimeout } from "../../fakeApi/responses";
 import { pickDateTime, selectOption } from "../../support/fieldActions";
+import { renderScreen } from "../../support/renderScreen";
 import { fillField, findButton, leavePending, pressButton } from "./jobScreenHelpers";
 import { renderJobForm } from "./renderJobForm";
 
@@ -213,6 +216,17 @@ test.each(["Title", "Venue", "Description (optional)"])(
     expect(screen.getByText(/phone number/)).toBeOnTheScreen();
   },
 );
+
+test("the cities load on Retry after a failure", async () => {
+  const handlers = { "GET /provinces": () => throwProblem("internal_error") };
+  const { fakeApi } = await renderScreen(JobFormScreen, { handlers });
+  await screen.findByText("The list of cities could not be loaded.");
+  fakeApi.resetHandler("GET /provinces");
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Ankara", { includeHiddenElements: true })).toBeOnTheScreen();
+});
 
 test("closing an edited form asks first", async () => {
   const { getCurrentRoute } = await renderJobForm();
