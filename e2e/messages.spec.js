@@ -1,4 +1,4 @@
-import { goOffline, goOnline, openTab, restartApp } from "./support/device.js";
+import { foregroundApp, goOffline, goOnline, openTab, restartApp } from "./support/device.js";
 import { expect, test } from "./support/fixtures.js";
 import { postJob } from "./support/jobs.js";
 import { createJobThread, getOwnMessages, postMessage, sendMessage } from "./support/messages.js";
@@ -52,6 +52,8 @@ test("offline messages arrive once and in order after a restart and a lost ackno
   await expect(page.getByText("No messages yet")).toBeVisible();
   await goOffline(page);
   for (const text of ["First", "Second", "Third"]) await sendMessage(page, text);
+  // Backgrounding writes the throttled cache, which holds the thread.
+  await foregroundApp(page);
   await restartApp(page, path);
   await expect(getOwnMessages(page, "Waiting")).toHaveCount(3);
   const droppedFrames = await dropFirstAcknowledgement(page);

@@ -94,6 +94,7 @@ test("keeps a draft across a restart", async () => {
 describe("with a message that awaits a retry", () => {
   async function queueRateLimitedMessage() {
     const app = await startOutbox();
+    jest.useFakeTimers({ advanceTimers: true });
     const error = { status: 429, code: "rate_limited", retryAfterSeconds: 3600 };
     await new Promise((resolve) => {
       app.socketServer.handleMessageSend.mockImplementationOnce(() => {

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import Conversation from "@/app/messages/Conversation";
@@ -36,9 +35,7 @@ export default function ThreadScreen({ navigation, route }) {
             onRetry={() => Promise.all([threadQuery.refetch(), messagesQuery.refetch()])}
           />
         ) : (
-          <View className="flex-1 justify-end pb-20">
-            <MessageListSkeleton />
-          </View>
+          <MessageListSkeleton className="pb-20" />
         )}
       </Screen>
     );

@@ -95,7 +95,7 @@ export default function NotificationListScreen({ navigation }) {
         }
         skeleton={
           <Card variant="list" className="mt-3">
-            <SkeletonList variant="row" count={5} />
+            <SkeletonList variant="row" count={5} className="pb-3" />
           </Card>
         }
         emptyState={

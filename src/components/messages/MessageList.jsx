@@ -1,63 +1,14 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import AppText from "@/components/common/AppText";
-import NoticeBanner from "@/components/common/NoticeBanner";
-import PillButton from "@/components/common/PillButton";
-import MessageListSkeleton from "@/components/messages/MessageListSkeleton";
+import MessageHistoryStatus from "@/components/messages/MessageHistoryStatus";
 import MessageRow from "@/components/messages/MessageRow";
 import { GAP } from "@/styles/spacing";
-import { getErrorMessage } from "@/utils/errorMessages";
+
+const FILL_STYLE = { flexGrow: 1 };
 
 disableMaintenanceNotice();
-
-function LoadError({ error, onRetry }) {
-  const { t } = useTranslation();
-
-  return (
-    <NoticeBanner
-      className="mx-4 my-3"
-      message={getErrorMessage(error, t)}
-      actionLabel={t("common.actions.retry")}
-      onAction={onRetry}
-    />
-  );
-}
-
-/** What precedes the oldest row: the state of the first page, or the control for earlier ones. */
-function HistoryStatus({ query, isEmpty }) {
-  const { t } = useTranslation();
-
-  if (!query.currentData) {
-    return query.isError ? (
-      <LoadError error={query.error} onRetry={query.refetch} />
-    ) : (
-      <MessageListSkeleton />
-    );
-  }
-  if (isEmpty) {
-    return (
-      <AppText color="foregroundMuted" className="px-8 py-6 text-center">
-        {t("messages.thread.empty")}
-      </AppText>
-    );
-  }
-  if (query.isFetchNextPageError)
-    return <LoadError error={query.error} onRetry={query.fetchNextPage} />;
-  if (!query.hasNextPage) return null;
-  return (
-    <PillButton
-      variant="surface"
-      size="small"
-      label={t("messages.thread.loadEarlier")}
-      isLoading={query.isFetchingNextPage}
-      onPress={query.fetchNextPage}
-      className="my-3 self-center"
-    />
-  );
-}
 
 /**
  * The chat view, with `footer` above the keyboard. `query` is the infinite query behind `messages`;
@@ -66,6 +17,7 @@ function HistoryStatus({ query, isEmpty }) {
 export default function MessageList({ ref, query, messages, footer, ...rowProps }) {
   const footerPadding = Math.max(useSafeAreaInsets().bottom, GAP);
 
+  // `user` is a new object after every change, and would re-render each row.
   function renderMessage({ currentMessage: { user, ...message } }) {
     return <MessageRow {...message} {...rowProps} />;
   }
@@ -100,7 +52,9 @@ export default function MessageList({ ref, query, messages, footer, ...rowProps 
       }}
       listProps={{
         // The list is inverted, so its footer is at the top.
-        ListFooterComponent: <HistoryStatus query={query} isEmpty={messages.length === 0} />,
+        ListFooterComponent: <MessageHistoryStatus query={query} isEmpty={messages.length === 0} />,
+        ListFooterComponentStyle: FILL_STYLE,
+        contentContainerStyle: FILL_STYLE,
         onEndReached: handleEndReached,
         onEndReachedThreshold: 0.5,
         // A new message scrolls into view unless the user is reading earlier ones.

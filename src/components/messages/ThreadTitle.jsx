@@ -19,7 +19,7 @@ export default function ThreadTitle({ user, onPress }) {
     >
       <InitialsAvatar user={user} />
       <View className="flex-1">
-        <UserName user={user} numberOfLines={1} />
+        <UserName user={user} role="heading" numberOfLines={1} />
         {user.deleted ? null : (
           <AppText variant="caption" numberOfLines={1}>
             {formatBarName(user)}

@@ -6,6 +6,9 @@ import Divider from "@/components/common/Divider";
 import ListRow from "@/components/common/ListRow";
 import { NOTIFICATION_APPEARANCE } from "@/components/notifications/notificationAppearance";
 
+// The list positions rows at fractional offsets, which would leave a hairline gap between them.
+const OVERLAP_CLASS_NAME = "-mb-px pb-px";
+
 /**
  * One row of a section's card; `isFirst` and `isLast` round the card's corners. The props are
  * primitives, so that a refetch, which replaces every notification object, re-renders no row.
@@ -16,7 +19,7 @@ function NotificationRow({ type, jobId, title, subtitle, isUnread, isFirst, isLa
 
   return (
     <View
-      className={`bg-surface px-4 ${isFirst ? "rounded-t-card pt-0.5" : ""} ${isLast ? "rounded-b-card pb-0.5" : ""}`}
+      className={`bg-surface px-4 ${isFirst ? "rounded-t-card pt-0.5" : ""} ${isLast ? "rounded-b-card pb-0.5" : OVERLAP_CLASS_NAME}`}
     >
       {isFirst ? null : <Divider />}
       <ListRow
