@@ -163,7 +163,7 @@ test("a paid fee is marked received and exported", async ({ createUser, openApp 
   await pressButton(ownerPage, "Mark paid");
   const page = await openApp(assignee, { path: "fees" });
 
-  await pressButton(page, /Witness hearing.*Paid/);
+  await pressButton(page, /^Paid.*Witness hearing/);
   await pressButton(page, "Mark received");
   await expect(page.getByText("Received", { exact: true })).toBeVisible();
   const csv = await downloadFile(page, "Export CSV");

@@ -22,6 +22,7 @@ import { reportDraftRemoved } from "@/store/reportDraftsSlice";
 import { selectJobUploads } from "@/store/uploadsSlice";
 import { describeUploads } from "@/utils/attachmentFiles";
 import { createReportInput } from "@/utils/completionReportForm";
+import { isConflictError } from "@/utils/jobStatus";
 
 const FORM_FIELD_NAMES = { expensesKurus: "expenses", nextHearingAt: "nextHearingDate" };
 
@@ -63,6 +64,8 @@ export default function CompletionReportForm({ job, appBar }) {
   const uploads = useSelector((state) => selectJobUploads(state, job.id, "hearing_record"));
   const earlyDialog = useDisclosure();
 
+  const closeScreen = () => navigation.isFocused() && navigation.goBack();
+
   function sendReport(values, form) {
     return runMutation(() => markJobDone({ jobId: job.id, ...createReportInput(values) }), {
       form,
@@ -70,8 +73,9 @@ export default function CompletionReportForm({ job, appBar }) {
       successMessage: t("handover.report.success"),
       onSuccess: () => {
         dispatch(reportDraftRemoved(job.id));
-        if (navigation.isFocused()) navigation.goBack();
+        closeScreen();
       },
+      onError: (error) => isConflictError(error) && closeScreen(),
     });
   }
 

@@ -20,7 +20,7 @@ function NavigationButton({ onBack, onClose }) {
 
 function LargeTitleRow({ title, titleContent, navigationButton, actions }) {
   return (
-    <View className="min-h-[60px] flex-row flex-wrap items-center gap-2 px-4 pb-3 pt-1">
+    <View className="min-h-[60px] flex-row flex-wrap content-center items-center gap-2 px-4 pb-3 pt-1">
       {navigationButton}
       {titleContent ? (
         <View className="flex-1">{titleContent}</View>
@@ -72,7 +72,7 @@ export default function AppBar({
   return (
     <View>
       <NavigationBarSurface>
-        <View style={{ height: insets.top }} />
+        <View className="min-h-1.5" style={{ height: insets.top }} />
         <TitleRow
           title={title}
           titleContent={titleContent}

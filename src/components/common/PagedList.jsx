@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Divider from "@/components/common/Divider";
 import ErrorState from "@/components/common/ErrorState";
+import ListCell from "@/components/common/ListCell";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import Spinner from "@/components/common/Spinner";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
@@ -80,6 +81,7 @@ export default function PagedList({
     <FlashList
       data={items ?? NO_ITEMS}
       keyExtractor={getItemId}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={SEPARATORS[separator]}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={<PagingStatus query={query} />}

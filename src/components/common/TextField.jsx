@@ -69,6 +69,7 @@ export default function TextField({
           accessibilityHint={error || hint}
           value={value}
           multiline={multiline}
+          returnKeyType={multiline ? undefined : "done"}
           textAlignVertical={multiline ? "top" : "center"}
           onFocus={handleFocus}
           onBlur={handleBlur}

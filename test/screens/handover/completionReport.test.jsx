@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import CompletionReportScreen from "@/app/handover/CompletionReportScreen";
 import { selectReportDraft } from "@/store/reportDraftsSlice";
 
+import { throwProblem } from "../../fakeApi/responses";
 import { buildCompletionReport, buildTakenJob } from "../../fixtures/jobs";
 import { pickDateTime } from "../../support/fieldActions";
 import { renderJobScreen } from "./renderJobScreen";
@@ -43,6 +44,16 @@ test("accepts an empty report and goes back", async () => {
   await pressButton("Mark done");
 
   await screen.findByText("Marked as done");
+  expect(getCurrentRoute().name).toBe("Tabs");
+});
+
+test("goes back to the job when its status has changed", async () => {
+  const { pressButton, fakeApi, getCurrentRoute } = await renderReport();
+  fakeApi.setHandler(MARK_DONE_ROUTE, () => throwProblem("job_status_conflict"));
+
+  await pressButton("Mark done");
+
+  await screen.findByText(/This job has changed/);
   expect(getCurrentRoute().name).toBe("Tabs");
 });
 
