@@ -30,15 +30,18 @@ function restoreDateSubclassing() {
 
 /** Creates a browser context whose app uses the server at `apiUrl`, signed in with `token`. */
 export async function createDevice(browser, { appUrl, apiUrl, token, storage, time, ...options }) {
+  const { origin } = new URL(appUrl);
   const entries = { "yerime.dev.apiUrl": apiUrl, "yerime.dev.sessionToken": token, ...storage };
   const localStorage = Object.entries(entries)
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     ...options,
-    storageState: { cookies: [], origins: [{ origin: new URL(appUrl).origin, localStorage }] },
+    storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
 
+  // Chromium treats a page that started offline as public, and asks before it reaches the server.
+  await context.grantPermissions(["local-network-access"], { origin });
   await context.clock.install({ time });
   await context.addInitScript(restoreDateSubclassing);
   await proxyApiSockets(context);
