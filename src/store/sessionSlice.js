@@ -89,8 +89,5 @@ export const sessionActivated = createAction("session/sessionActivated");
 /** The session belongs to another user than the data on this device. Precedes `sessionActivated`. */
 export const userChanged = createAction("session/userChanged");
 
-/** Matches the actions after which the API refuses the user's requests. */
-export const isSessionEndAction = isAnyOf(signedOut, sessionExpired, accountSuspended);
-
 /** Matches the actions after which the device must keep nothing of the previous user. */
 export const isUserResetAction = isAnyOf(signedOut, userChanged);

@@ -3,15 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { object, string } from "yup";
 
-import DiscardDialog from "@/components/common/DiscardDialog";
 import FieldError from "@/components/common/FieldError";
+import FormSheet from "@/components/common/FormSheet";
 import OptionRow from "@/components/common/OptionRow";
 import PillButton from "@/components/common/PillButton";
-import Sheet from "@/components/common/Sheet";
 import TextField from "@/components/common/TextField";
 import { ABUSE_REASONS } from "@/generated/enums";
 import { ABUSE_REPORT_INPUT_LIMITS } from "@/generated/fieldLimits";
-import { useDisclosure } from "@/hooks/useDisclosure";
 import { useMutationRunner } from "@/hooks/useMutationRunner";
 import { useCreateAbuseReportMutation } from "@/store/safetyApi";
 import { bindField } from "@/utils/bindField";
@@ -30,7 +28,6 @@ export default function AbuseReportSheet({ target, onClose }) {
   const { t } = useTranslation();
   const { runMutation, isRunning } = useMutationRunner();
   const [createAbuseReport] = useCreateAbuseReportMutation();
-  const discardDialog = useDisclosure();
 
   function handleSubmit({ reason, note }, form) {
     const report = { targetType: target.type, targetId: target.id, reason, note: note.trim() };
@@ -48,43 +45,42 @@ export default function AbuseReportSheet({ target, onClose }) {
   });
   const reasonField = bindField(formik, "reason");
 
-  return (
-    <>
-      <Sheet
-        isVisible
-        onClose={formik.values.note.trim() ? discardDialog.open : onClose}
-        title={t(`safety.report.titles.${target.type}`)}
-        subtitle={t("safety.report.subtitle")}
-      >
-        <View role="radiogroup" aria-label={t("safety.report.reason")}>
-          {ABUSE_REASONS.map((reason) => (
-            <OptionRow
-              key={reason}
-              label={t(`safety.report.reasons.${reason}`)}
-              isSelected={reason === reasonField.value}
-              onPress={() => reasonField.onChange(reason)}
-            />
-          ))}
-        </View>
-        <FieldError message={reasonField.error} />
-        <TextField
-          label={t("safety.report.note")}
-          isOptional
-          multiline
-          maxLength={NOTE_LIMITS.maxLength}
-          {...bindField(formik, "note")}
-        />
-        <PillButton
-          label={t("safety.report.submit")}
-          isLoading={isRunning}
-          onPress={formik.submitForm}
-        />
-      </Sheet>
-      <DiscardDialog
-        isVisible={discardDialog.isVisible}
-        onConfirm={onClose}
-        onClose={discardDialog.close}
+  const footer = (
+    <View className="gap-2">
+      <FieldError message={reasonField.error} />
+      <PillButton
+        label={t("safety.report.submit")}
+        isLoading={isRunning}
+        onPress={formik.submitForm}
       />
-    </>
+    </View>
+  );
+
+  return (
+    <FormSheet
+      title={t(`safety.report.titles.${target.type}`)}
+      subtitle={t("safety.report.subtitle")}
+      footer={footer}
+      hasUnsavedChanges={formik.values.note.trim() !== ""}
+      onClose={onClose}
+    >
+      <View role="radiogroup" aria-label={t("safety.report.reason")}>
+        {ABUSE_REASONS.map((reason) => (
+          <OptionRow
+            key={reason}
+            label={t(`safety.report.reasons.${reason}`)}
+            isSelected={reason === reasonField.value}
+            onPress={() => reasonField.onChange(reason)}
+          />
+        ))}
+      </View>
+      <TextField
+        label={t("safety.report.note")}
+        isOptional
+        multiline
+        maxLength={NOTE_LIMITS.maxLength}
+        {...bindField(formik, "note")}
+      />
+    </FormSheet>
   );
 }
