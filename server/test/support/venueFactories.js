@@ -17,7 +17,7 @@ export function createVenue(overrides = {}) {
 }
 
 /** Returns the point `meters` north of the given one. */
-export function moveNorth({ lat, lng }, meters) {
+function moveNorth({ lat, lng }, meters) {
   return { lat: lat + meters / METERS_PER_DEGREE_OF_LATITUDE, lng };
 }
 

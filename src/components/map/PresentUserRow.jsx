@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import Badge from "@/components/common/Badge";
+import Icon from "@/components/common/Icon";
 import IconButton from "@/components/common/IconButton";
 import PillButton from "@/components/common/PillButton";
 import UserRow from "@/components/common/UserRow";

@@ -1,10 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
+
 import { throwProblem } from "../../fakeApi/responses";
 import { buildEntitlements } from "../../fixtures/memberships";
 import { buildMe } from "../../fixtures/users";
 import { buildPresence, buildVenue } from "../../fixtures/venues";
 import { findVenueRow, getMapCamera, renderMapScreen } from "./mapScreenActions";
+
+jest.mock("@/hooks/useIsNarrowWindow");
 
 const venue = buildVenue({ openJobCount: 8 });
 const presence = buildPresence(venue);
@@ -19,6 +23,10 @@ function renderSelectedVenue(state) {
 function findContactButton() {
   return screen.findByRole("button", { name: /^Contact Av. Deniz Şahin/ });
 }
+
+beforeEach(() => {
+  useIsNarrowWindow.mockReturnValue(false);
+});
 
 describe("a selected venue", () => {
   test("is centred on the map", async () => {
@@ -85,6 +93,14 @@ describe("a selected venue", () => {
 
 describe("Contact", () => {
   const entitlements = buildEntitlements(["mapContact"]);
+
+  test("is an icon button in a narrow window", async () => {
+    useIsNarrowWindow.mockReturnValue(true);
+
+    await renderSelectedVenue();
+
+    expect(await findContactButton()).not.toHaveTextContent(/Contact/);
+  });
 
   test("opens Paywall without mapContact", async () => {
     const { getCurrentRoute, user } = await renderSelectedVenue();

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildViewportParams, formatNear } from "@/app/map/venueParams";
 import { ZOOM_LEVELS } from "@/styles/mapAppearance";
