@@ -8,7 +8,7 @@ import { getDatabaseUrl } from "./developmentSettings.js";
 const MAINTENANCE_DATABASE = "postgres";
 const logger = createLogger({ logLevel: "silent" });
 
-export function getDatabaseName(databaseUrl) {
+function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -23,7 +23,7 @@ export function createUniqueDatabaseUrl(databaseUrl, prefix) {
   return replaceDatabaseName(databaseUrl, `${prefix}_${randomBytes(4).toString("hex")}`);
 }
 
-export function quoteDatabaseName(databaseUrl) {
+function quoteDatabaseName(databaseUrl) {
   return pg.escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
@@ -33,7 +33,7 @@ async function runWithPool(databaseUrl, callback) {
 }
 
 /** Runs `text` on the server of `databaseUrl` without connecting to that database. */
-export function runMaintenanceStatement(databaseUrl, text, values) {
+function runMaintenanceStatement(databaseUrl, text, values) {
   const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE);
   return runWithPool(maintenanceUrl, (pool) => pool.query(text, values));
 }
@@ -72,4 +72,14 @@ export async function cloneDatabase(templateUrl) {
   const databaseUrl = createUniqueDatabaseUrl(templateUrl, templateName);
   await createDatabase(databaseUrl, { templateName });
   return databaseUrl;
+}
+
+/** Drops the database of `templateUrl`, and any copy that a failed test file left behind. */
+export async function dropTemplateDatabase(templateUrl) {
+  const { rows } = await runMaintenanceStatement(
+    templateUrl,
+    "SELECT datname FROM pg_database WHERE starts_with(datname, $1)",
+    [getDatabaseName(templateUrl)],
+  );
+  for (const { datname } of rows) await dropDatabase(replaceDatabaseName(templateUrl, datname));
 }

@@ -33,6 +33,7 @@ const OPTIONAL = { default: undefined };
 const SETTINGS = {
   DATABASE_URL: str(),
   DATABASE_POOL_SIZE: poolSize({ default: 20 }),
+  DATABASE_TIMEOUT_SECONDS: createIntegerValidator(1, 3600)({ default: 20 }),
   LOG_LEVEL: str({ default: "info", choices: ["debug", "info", "warn", "error", "silent"] }),
 
   AUTH_SECRET: secret(),
@@ -66,7 +67,7 @@ const SETTINGS = {
   LIMIT_EXPORTS: positiveInteger({ default: 20 }),
 };
 
-/** The settings of a command that only uses the database. */
+/** The settings of a command that only uses the database. Its statements have no timeout. */
 export const DATABASE_SETTING_NAMES = ["DATABASE_URL", "DATABASE_POOL_SIZE", "LOG_LEVEL"];
 
 function assertNoErrors({ errors }) {

@@ -15,7 +15,7 @@ const NETWORK_ERROR_CODES = new Set([
 
 // pg raises these without a code.
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client .+ is not queryable)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when|Client .+ is not queryable)/;
 
 /** Tells whether `error` means that the database cannot serve now, whatever the statement. */
 export function isDatabaseUnavailable(error) {

@@ -1,6 +1,7 @@
 import pg from "pg";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // pg returns bigint and numeric as strings, and date as local midnight.
 const types = new pg.TypeOverrides();
@@ -9,12 +10,15 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
 
 /** Creates a pool that survives dropped connections: it opens new ones on the next query. */
-export function createPool({ databaseUrl, databasePoolSize }, logger) {
+export function createPool({ databaseUrl, databasePoolSize, databaseTimeoutSeconds = 0 }, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // These detect a connection that is lost without being closed, as in a failover.
+    query_timeout: databaseTimeoutSeconds * 1000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // JIT compilation takes longer than any of these short queries.
     options: "-c jit=off",
     types,

@@ -1,7 +1,9 @@
 import { add } from "date-fns/add";
+import supertest from "supertest";
 import { afterEach, describe, expect, test, vi } from "vitest";
+import { createApp } from "../../src/http/createApp.js";
 import { getWrongCode, requestCode, verifyCode } from "../support/signIn.js";
-import { anonymous, config, mailer, resetDatabase } from "../support/testServer.js";
+import { anonymous, config, dependencies, mailer, resetDatabase } from "../support/testServer.js";
 import { buildEmail } from "../support/userFactories.js";
 
 // Rate limit windows follow the system time.
@@ -110,5 +112,18 @@ describe("requests per IP address", () => {
       .set("X-Forwarded-For", "203.0.113.7");
 
     expect(response.body.code).toBe("rate_limited");
+  });
+
+  test("counts by X-Forwarded-For behind a trusted proxy", async () => {
+    Object.assign(config, { trustProxy: 1, limitSignInRequestsPerIp: 1 });
+    const app = createApp(dependencies, []);
+
+    const statuses = [];
+    for (const ipAddress of ["203.0.113.1", "203.0.113.2", "203.0.113.1"]) {
+      const request = supertest(app).post("/auth/code").set("X-Forwarded-For", ipAddress);
+      statuses.push((await request.send({ email: buildEmail() })).status);
+    }
+
+    expect(statuses).toEqual([204, 204, 429]);
   });
 });

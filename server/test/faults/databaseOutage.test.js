@@ -37,6 +37,19 @@ test("requests, /health and socket events get 503", async () => {
   expect((await socket.emitWithAck("job:watch", { jobId: job.id })).error).toMatchObject(problem);
 });
 
+test("a connection that stops answering gives a 503 instead of hanging", async () => {
+  const { database, server } = await startBehindProxy({ DATABASE_TIMEOUT_SECONDS: "3" });
+  const client = server.createClient();
+
+  // A request can miss the frozen connections by opening a new one.
+  function fetchStatusAfterFreeze() {
+    database.freezeConnections();
+    return fetchStatus(client, "/health");
+  }
+
+  await expect.poll(fetchStatusAfterFreeze).toBe(503);
+});
+
 test("requests succeed again after the outage", async () => {
   const { database, server } = await startBehindProxy();
   const client = server.createClient(await createUser());

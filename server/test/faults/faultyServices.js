@@ -70,6 +70,10 @@ export async function startDatabaseProxy() {
       isAvailable = false;
       proxy.dropConnections();
     },
+    /** Stops forwarding on the open connections without closing them. */
+    freezeConnections() {
+      proxy.sockets.forEach((socket) => socket.unpipe());
+    },
     endOutage() {
       isAvailable = true;
     },
