@@ -23,7 +23,7 @@ function ContactButton({ user, isLocked, ...buttonProps }) {
       <View>
         <IconButton variant="primary" icon="chatbubble" label={label} {...buttonProps} />
         {isLocked ? (
-          <View className="pointer-events-none absolute -right-1 -top-1 h-5 w-5 items-center justify-center rounded-full bg-surface">
+          <View className="pointer-events-none absolute -right-1 -top-1 h-5 w-5 items-center justify-center rounded-full border border-outline-strong bg-surface">
             <Icon name={icon} size={12} />
           </View>
         ) : null}
@@ -31,13 +31,15 @@ function ContactButton({ user, isLocked, ...buttonProps }) {
     );
   }
   return (
-    <PillButton
-      size="small"
-      icon={icon}
-      label={t("map.venue.contact")}
-      aria-label={label}
-      {...buttonProps}
-    />
+    <View className="max-w-[152px]">
+      <PillButton
+        size="small"
+        icon={icon}
+        label={t("map.venue.contact")}
+        aria-label={label}
+        {...buttonProps}
+      />
+    </View>
   );
 }
 
