@@ -43,6 +43,10 @@ defineScenario("paywall", {
   getContent: getSubscribeButton,
   hasOfflineState: true,
   states: {
+    "term-selected": async (page) => {
+      await page.getByRole("radio", { name: /^12 months/ }).click();
+      await expect(getButton(page, "Subscribe for ₺1,199.99")).toBeVisible();
+    },
     cancelled: (page) => subscribeWithOutcome(page, "Cancel", "Purchase cancelled"),
     failed: (page) => subscribeWithOutcome(page, "Fail", "could not complete the purchase"),
     pending: (page) => subscribeWithOutcome(page, "Await approval", "awaiting approval"),

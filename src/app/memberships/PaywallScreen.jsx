@@ -23,7 +23,7 @@ export default function PaywallScreen({ navigation, route }) {
       <AppBar onClose={navigation.goBack} />
       {/* The title scrolls to leave room on small phones. A bounce would part it from the bar. */}
       <ScrollView bounces={false} overScrollMode="never">
-        <NavigationBarSurface className="gap-0.5 px-4 pb-3.5">
+        <NavigationBarSurface className="gap-0.5 px-4 pb-3.5 pt-2">
           <AppText variant="display" role="heading">
             {t("memberships.title")}
           </AppText>
