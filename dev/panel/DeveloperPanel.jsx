@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import AppText from "@/components/common/AppText";
 import SegmentedControl from "@/components/common/SegmentedControl";
 import Sheet from "@/components/common/Sheet";
 import { useServices } from "@/contexts/ServicesContext";
@@ -29,7 +30,6 @@ export default function DeveloperPanel() {
         isVisible={sheet.isVisible}
         onClose={sheet.close}
         title="Developer panel"
-        subtitle={config.apiUrl}
         isFullHeight
         header={
           <SegmentedControl label="Page" options={PAGE_OPTIONS} value={page} onChange={setPage} />
@@ -47,6 +47,7 @@ export default function DeveloperPanel() {
             <NotificationsSection />
           </>
         )}
+        <AppText variant="caption">{`Server: ${config.apiUrl}`}</AppText>
       </Sheet>
     </>
   );
