@@ -17,7 +17,12 @@ export default {
   // `font-semibold` selects a font family instead of a numeric weight.
   corePlugins: { fontWeight: false },
   theme: {
-    colors: { transparent: "transparent", ...tokenColors },
+    colors: {
+      transparent: "transparent",
+      ...tokenColors,
+      // Tailwind's base styles take the colour of an empty input from this entry.
+      gray: { 400: tokenColors["foreground-muted"] },
+    },
     fontFamily: fontFamilies,
     fontSize: {
       display: ["28px", "34px"],

@@ -91,7 +91,8 @@ export const handlers = {
 
   "GET /jobs/{id}/attachments": ({ state, params, query }) => {
     assertPrivateAccess(state, params.id);
-    return createPage(state.attachments, query);
+    const attachments = state.attachments.map((item) => ({ ...item, jobId: params.id }));
+    return createPage(attachments, query);
   },
   "POST /jobs/{id}/attachments": ({ state, params, query, body }) => {
     const attachment = buildAttachment({

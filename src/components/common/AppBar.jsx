@@ -72,7 +72,10 @@ export default function AppBar({
   return (
     <View>
       <NavigationBarSurface>
-        <View className="min-h-1.5" style={{ height: insets.top }} />
+        <View
+          className={variant === "large" ? "min-h-3" : "min-h-1.5"}
+          style={{ height: insets.top }}
+        />
         <TitleRow
           title={title}
           titleContent={titleContent}
