@@ -53,9 +53,11 @@ export function buildOpenJobColumnsSql({ viewerId, now }) {
 /** True for an open, unexpired job whose owner `viewerId` may see. */
 export function buildOpenJobFilterSql({ viewerId, now }) {
   // The bound on start_at is implied by expires_at; it lets the indexes skip expired jobs.
+  // coalesce hides expires_at from the planner, which would multiply the selectivities of three
+  // correlated columns, expect almost no rows, and sort a whole city instead of reading one page.
   return sql`
     jobs.status = 'open'
-    AND jobs.expires_at > ${now}
+    AND coalesce(jobs.expires_at > ${now}, false)
     AND jobs.start_at > ${subHours(now, MAX_EXPIRY_HOURS)}
     AND ${buildVisibilitySql(viewerId, "owner")}`;
 }

@@ -26,6 +26,7 @@ export function insertJob(database, { ownerId, fields, idempotencyKey, requestHa
       )
       ON CONFLICT DO NOTHING
       RETURNING id`,
+    { prepare: true },
   );
 }
 

@@ -27,6 +27,8 @@ export async function listOpenJobs(database, { viewerId, now, filters }) {
       WHERE ${join(conditions, " AND ")}
       ORDER BY jobs.start_at, jobs.id
       LIMIT ${limit + 1}`,
+    // The best index for a search depends on its words, so each one is planned anew.
+    { prepare: !q },
   );
   return createPage(rows, limit, (job) => [job.startAt, job.id]);
 }
