@@ -35,6 +35,8 @@ const sharedOptions = {
 module.exports = {
   // With a cold cache, the first render of a file also transpiles the modules that it loads lazily.
   testTimeout: 120_000,
+  // The default leaves one core idle, which halves the speed of a 2-core machine.
+  maxWorkers: "100%",
   workerIdleMemoryLimit: "1.5GB",
   projects: [
     { ...sharedOptions, displayName: "ios", preset: "jest-expo/ios" },

@@ -1,6 +1,10 @@
 import { configure } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Animated then finishes at once instead of updating components after a test has moved on.
+Object.defineProperty(Platform, "isDisableAnimations", { value: true });
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
