@@ -2,22 +2,19 @@ import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 
-import DiscardDialog from "@/components/common/DiscardDialog";
+import FormSheet from "@/components/common/FormSheet";
 import PillButton from "@/components/common/PillButton";
-import Sheet from "@/components/common/Sheet";
 import TextField from "@/components/common/TextField";
 import { NOTE_INPUT_LIMITS } from "@/generated/fieldLimits";
-import { useDisclosure } from "@/hooks/useDisclosure";
 import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
 import { useMutationRunner } from "@/hooks/useMutationRunner";
 import { useCreateNoteMutation, useUpdateNoteMutation } from "@/store/calendarApi";
 import { bindField } from "@/utils/bindField";
 import { buildTextSchema } from "@/utils/textSchema";
 
-/** Edits `note`, or creates it if it has no `id`. Closing with unsaved text asks first. */
+/** Edits `note`, or creates it if it has no `id`. */
 export default function NoteSheet({ note, onClose }) {
   const { t } = useTranslation();
-  const discardDialog = useDisclosure();
   const idempotencyKey = useIdempotencyKey();
   const [createNote] = useCreateNoteMutation();
   const [updateNote] = useUpdateNoteMutation();
@@ -45,31 +42,24 @@ export default function NoteSheet({ note, onClose }) {
   });
 
   return (
-    <>
-      <Sheet
-        isVisible={!discardDialog.isVisible}
-        onClose={formik.dirty ? discardDialog.open : onClose}
-        title={t(note.id ? "calendar.notes.edit" : "calendar.notes.add")}
-      >
-        <TextField
-          {...bindField(formik, "text")}
-          label={t("calendar.notes.text")}
-          placeholder={t("calendar.notes.placeholder")}
-          maxLength={NOTE_INPUT_LIMITS.text.maxLength}
-          multiline
-          autoFocus
-        />
-        <PillButton
-          label={t("common.actions.save")}
-          isLoading={isRunning}
-          onPress={formik.handleSubmit}
-        />
-      </Sheet>
-      <DiscardDialog
-        isVisible={discardDialog.isVisible}
-        onConfirm={onClose}
-        onClose={discardDialog.close}
+    <FormSheet
+      hasUnsavedChanges={formik.dirty}
+      onClose={onClose}
+      title={t(note.id ? "calendar.notes.edit" : "calendar.notes.add")}
+    >
+      <TextField
+        {...bindField(formik, "text")}
+        label={t("calendar.notes.text")}
+        placeholder={t("calendar.notes.placeholder")}
+        maxLength={NOTE_INPUT_LIMITS.text.maxLength}
+        multiline
+        autoFocus
       />
-    </>
+      <PillButton
+        label={t("common.actions.save")}
+        isLoading={isRunning}
+        onPress={formik.handleSubmit}
+      />
+    </FormSheet>
   );
 }
