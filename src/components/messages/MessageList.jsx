@@ -54,6 +54,7 @@ export default function MessageList({ ref, query, messages, footer, ...rowProps 
         // The list is inverted, so its footer is at the top.
         ListFooterComponent: <MessageHistoryStatus query={query} isEmpty={messages.length === 0} />,
         ListFooterComponentStyle: FILL_STYLE,
+        ListEmptyComponent: null,
         contentContainerStyle: FILL_STYLE,
         onEndReached: handleEndReached,
         onEndReachedThreshold: 0.5,
