@@ -74,7 +74,7 @@ export default function UserProfileScreen({ navigation, route }) {
         {user ? <ProfileStatistics user={user} /> : null}
         {user || userQuery.isError ? null : <ProfileHeaderSkeleton />}
       </AppBar>
-      <ScrollContent onRefresh={refetchProfile} hasBottomInset>
+      <ScrollContent onRefresh={refetchProfile} hasBottomInset={!user?.isBlocked}>
         <QueryContent query={userQuery} skeleton={<SkeletonList count={2} />}>
           {renderDetails}
         </QueryContent>

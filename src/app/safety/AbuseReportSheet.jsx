@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { object, string } from "yup";
 
+import ActionFooter from "@/components/common/ActionFooter";
 import FieldError from "@/components/common/FieldError";
 import FormSheet from "@/components/common/FormSheet";
 import OptionRow from "@/components/common/OptionRow";
@@ -46,14 +47,13 @@ export default function AbuseReportSheet({ target, onClose }) {
   const reasonField = bindField(formik, "reason");
 
   const footer = (
-    <View className="gap-2">
-      <FieldError message={reasonField.error} />
+    <ActionFooter footnote={<FieldError message={reasonField.error} />}>
       <PillButton
         label={t("safety.report.submit")}
         isLoading={isRunning}
         onPress={formik.submitForm}
       />
-    </View>
+    </ActionFooter>
   );
 
   return (
