@@ -40,7 +40,6 @@ export default function UserProfileScreen({ navigation, route }) {
           icon="ban-outline"
           title={t("safety.block.blockedTitle")}
           message={t("safety.block.blockedMessage")}
-          className="-mt-8"
         />
       );
     }

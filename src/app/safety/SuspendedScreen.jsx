@@ -23,7 +23,6 @@ export default function SuspendedScreen() {
           icon="lock-closed-outline"
           title={t("safety.suspended.title")}
           message={t("safety.suspended.message")}
-          className="-mb-4 -mt-12"
         />
         <LegalCard />
         <Card variant="list">
