@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import isEqual from "react-fast-compare";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import AssignDialog from "@/app/jobs/AssignDialog";
 import AppText from "@/components/common/AppText";
@@ -13,6 +14,7 @@ import PillButton from "@/components/common/PillButton";
 import UserRow from "@/components/common/UserRow";
 import { useDisclosure } from "@/hooks/useDisclosure";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { useOpenThread } from "@/hooks/useOpenThread";
 
 function ApplicantCard({ application, canAssign, hasOtherApplicants }) {
@@ -21,18 +23,23 @@ function ApplicantCard({ application, canAssign, hasOtherApplicants }) {
   const { formatBarName, formatUserName } = useFormatters();
   const { openThread, isOpening } = useOpenThread();
   const assignDialog = useDisclosure();
+  const isNarrowWindow = useIsNarrowWindow();
   const { applicant, jobId, message, isAtVenue, hasScheduleConflict } = application;
   const name = formatUserName(applicant);
+  const venueBadge = isAtVenue && (
+    <Badge label={t("jobs.applicants.atVenue")} tone="success" hasDot />
+  );
 
   return (
     <Card className="gap-2.5">
       <UserRow
         user={applicant}
         detail={formatBarName(applicant)}
-        trailing={isAtVenue && <Badge label={t("jobs.applicants.atVenue")} tone="success" hasDot />}
+        trailing={!isNarrowWindow && venueBadge}
         onPress={() => navigation.navigate("UserProfile", { userId: applicant.id })}
         className="-my-3"
       />
+      {isNarrowWindow && isAtVenue && <View className="flex-row">{venueBadge}</View>}
       {message ? <AppText>{message}</AppText> : null}
       {hasScheduleConflict && <NoticeBanner message={t("jobs.applicants.scheduleConflict")} />}
       <ButtonRow>
