@@ -5,7 +5,21 @@ schemas:
   JobStatus: { type: string, enum: [open, assigned, done_claimed, completed, cancelled] }
   JobAction:
     type: string
-    enum: [edit, apply, withdraw, assign, cancel, acknowledge, check-in, unassign, mark-done, reject-completion, confirm-done, rate]
+    enum:
+      [
+        edit,
+        apply,
+        withdraw,
+        assign,
+        cancel,
+        acknowledge,
+        check-in,
+        unassign,
+        mark-done,
+        reject-completion,
+        confirm-done,
+        rate,
+      ]
   JobRole:
     type: string
     enum: [owner, assignee, applicant, other]
@@ -22,7 +36,21 @@ schemas:
       lng: { $ref: "common.yaml#/schemas/Longitude" }
   JobSummary:
     type: object
-    required: [id, ownerId, type, title, city, district, venueName, startAt, durationMin, feeKurus, status, isExpired]
+    required:
+      [
+        id,
+        ownerId,
+        type,
+        title,
+        city,
+        district,
+        venueName,
+        startAt,
+        durationMin,
+        feeKurus,
+        status,
+        isExpired,
+      ]
     properties:
       id: { $ref: "common.yaml#/schemas/Id" }
       ownerId: { $ref: "common.yaml#/schemas/Id" }
@@ -82,7 +110,22 @@ schemas:
     allOf:
       - $ref: "#/schemas/JobSummary"
       - type: object
-        required: [description, venueId, venuePoint, assigneeId, owner, applicantCount, role, allowedActions, isOnCalendar, expiresAt, autoCompleteAt, createdAt, updatedAt]
+        required:
+          [
+            description,
+            venueId,
+            venuePoint,
+            assigneeId,
+            owner,
+            applicantCount,
+            role,
+            allowedActions,
+            isOnCalendar,
+            expiresAt,
+            autoCompleteAt,
+            createdAt,
+            updatedAt,
+          ]
         properties:
           description: { type: string }
           venueId: { $ref: "common.yaml#/schemas/NullableId" }
@@ -148,7 +191,25 @@ schemas:
     type: object
     description: The latest assignment to which the user is a party. A cancellation or an unassignment sets `endedAt`.
     additionalProperties: false
-    required: [id, assignee, feeKurus, createdAt, acknowledgedAt, checkedInAt, endedAt, counterpartPhone, assigneeOffice, assigneeIban, certificateStatus, attachmentCount, report, completionRejectionNote, paidAt, receivedAt]
+    required:
+      [
+        id,
+        assignee,
+        feeKurus,
+        createdAt,
+        acknowledgedAt,
+        checkedInAt,
+        endedAt,
+        counterpartPhone,
+        assigneeOffice,
+        assigneeIban,
+        certificateStatus,
+        attachmentCount,
+        report,
+        completionRejectionNote,
+        paidAt,
+        receivedAt,
+      ]
     properties:
       id: { $ref: "common.yaml#/schemas/Id" }
       assignee: { $ref: "users.yaml#/schemas/UserProfile" }
