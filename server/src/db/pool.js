@@ -1,6 +1,8 @@
 import pg from "pg";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A connection keeps its prepared statements, so it is worth keeping.
+const IDLE_TIMEOUT_MS = 300_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // pg returns bigint and numeric as strings, and date as local midnight.
@@ -15,12 +17,14 @@ export function createPool({ databaseUrl, databasePoolSize, databaseTimeoutSecon
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // These detect a connection that is lost without being closed, as in a failover.
     query_timeout: databaseTimeoutSeconds * 1000,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    // JIT compilation takes longer than any of these short queries.
-    options: "-c jit=off",
+    // JIT compilation takes longer than any of these short queries. The default page cost assumes
+    // spinning disks, and would scan every presence to count those of one viewport.
+    options: "-c jit=off -c random_page_cost=1.1",
     types,
   });
 

@@ -30,7 +30,6 @@ export function findSession(database, token) {
       FROM sessions
       JOIN users ON users.id = sessions.user_id
       WHERE token_hash = ${hashToken(token)} AND deleted_at IS NULL`,
-    { prepare: true },
   );
 }
 

@@ -82,7 +82,6 @@ export async function isJobOnCalendar(database, { jobId, userId, now }) {
   const row = await queryRow(
     database,
     sql`SELECT id FROM (${buildCalendarJobsSql({ userId, now })}) AS jobs WHERE id = ${jobId}`,
-    { prepare: true },
   );
   return row !== undefined;
 }

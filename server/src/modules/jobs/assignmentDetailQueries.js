@@ -59,6 +59,5 @@ export function findLatestAssignment(database, { jobId, viewerId }) {
         AND ${viewerId} IN (assignments.owner_id, assignments.assignee_id)
       ORDER BY assignments.sequence_number DESC
       LIMIT 1`,
-    { prepare: true },
   );
 }

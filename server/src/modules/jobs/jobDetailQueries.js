@@ -47,7 +47,6 @@ export function findVisibleJob(database, { jobId, viewerId, now }) {
         OR ${buildVisibilitySql(viewerId, "owner")}
         OR (jobs.status <> 'open' AND my_application.id IS NOT NULL)
       )`,
-    { prepare: true },
   );
 }
 
@@ -72,6 +71,5 @@ export function findScheduleHint(database, { job, viewerId }) {
       )
       ORDER BY ${OVERLAPS_TAKEN_JOB_SQL} DESC, taken.start_at
       LIMIT 1`,
-    { prepare: true },
   );
 }

@@ -26,7 +26,6 @@ export function insertJob(database, { ownerId, fields, idempotencyKey, requestHa
       )
       ON CONFLICT DO NOTHING
       RETURNING id`,
-    { prepare: true },
   );
 }
 

@@ -97,6 +97,8 @@ export function listVenues(database, options) {
         ${includeUsers ? sql`, ${buildPresentUsersSql(viewer)} AS "presentUsers"` : empty}
       FROM (${origin ? buildNearestVenuesSql(options) : buildRankedVenuesSql(options)}) AS venues
       ORDER BY sort_key, id`,
+    // A street and the whole country need different plans.
+    { prepare: false },
   );
 }
 
