@@ -28,5 +28,7 @@ export function createBrowserServices() {
     alarms: createBrowserAlarms(notifications),
     location: createBrowserLocation(),
     MapView,
+    // react-native-web has no Appearance.setColorScheme.
+    appearance: { setTheme() {} },
   };
 }
