@@ -25,7 +25,7 @@ function LargeTitleRow({ title, titleContent, navigationButton, actions }) {
       {titleContent ? (
         <View className="flex-1">{titleContent}</View>
       ) : (
-        <AppText variant="display" role="heading" className="shrink grow">
+        <AppText variant="display" role="heading" className="grow">
           {title}
         </AppText>
       )}

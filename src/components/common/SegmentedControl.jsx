@@ -3,7 +3,18 @@ import { Pressable, View } from "react-native";
 import AppText from "@/components/common/AppText";
 import { useServices } from "@/contexts/ServicesContext";
 
-export default function SegmentedControl({ options, value, onChange, label, className = "" }) {
+// Yoga widens a row to all the available space if any of its children can grow.
+const VARIANTS = { full: "grow", compact: "grow-0" };
+
+/** Fills its container, or with the `compact` variant is only as wide as its labels. */
+export default function SegmentedControl({
+  options,
+  value,
+  onChange,
+  label,
+  variant = "full",
+  className = "",
+}) {
   const { haptics } = useServices();
 
   function handleSelect(optionValue) {
@@ -25,7 +36,7 @@ export default function SegmentedControl({ options, value, onChange, label, clas
             role="tab"
             aria-selected={isSelected}
             onPress={() => handleSelect(option.value)}
-            className="min-h-11 shrink grow p-[3px] active:opacity-70"
+            className={`min-h-11 shrink p-[3px] active:opacity-70 ${VARIANTS[variant]}`}
           >
             <View
               className={`grow justify-center rounded-full px-4 py-1 ${isSelected ? "bg-foreground" : "bg-surface-muted"}`}

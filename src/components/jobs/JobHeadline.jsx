@@ -26,7 +26,8 @@ export default function JobHeadline({ job }) {
         <JobStatusBadge status={getJobDisplayStatus(job)} label={getPersonalStatusLabel(job, t)} />
       </View>
       <View className="flex-row flex-wrap items-end gap-x-4 gap-y-1">
-        <AppText variant="title" role="heading" aria-level={2} className="shrink grow basis-48">
+        {/* No `shrink`: Yoga ignores the basis of a sole flexible child, and would never wrap. */}
+        <AppText variant="title" role="heading" aria-level={2} className="grow basis-48">
           {job.title}
         </AppText>
         <AppText variant="display">{formatMoney(job.feeKurus)}</AppText>
