@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import ActionFooter from "@/components/common/ActionFooter";
 import DiscardDialog from "@/components/common/DiscardDialog";
+import FieldRow from "@/components/common/FieldRow";
 import FormScreen from "@/components/common/FormScreen";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import PillButton from "@/components/common/PillButton";
 import TextField from "@/components/common/TextField";
-import FieldRow from "@/components/jobs/FieldRow";
 import { CASE_DETAILS_INPUT_LIMITS } from "@/generated/fieldLimits";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useMutationRunner } from "@/hooks/useMutationRunner";

@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 
-import { useJobActionForm } from "@/app/handover/useJobActionForm";
+import { useJobActionForm } from "@/app/jobs/useJobActionForm";
+import ActionFooter from "@/components/common/ActionFooter";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import PillButton from "@/components/common/PillButton";
 import Sheet from "@/components/common/Sheet";
@@ -32,6 +33,15 @@ export default function RejectCompletionSheet({ job, isVisible, onClose }) {
       onClose={onClose}
       title={t("handover.rejection.title")}
       subtitle={t("handover.rejection.subtitle")}
+      footer={
+        <ActionFooter>
+          <PillButton
+            label={t("handover.rejection.submit")}
+            isLoading={formik.isSubmitting}
+            onPress={formik.submitForm}
+          />
+        </ActionFooter>
+      }
     >
       <NoticeBanner message={t("handover.rejection.onceNotice")} />
       <TextField
@@ -39,11 +49,6 @@ export default function RejectCompletionSheet({ job, isVisible, onClose }) {
         maxLength={NOTE_LIMITS.maxLength}
         multiline
         {...bindField(formik, "note")}
-      />
-      <PillButton
-        label={t("handover.rejection.submit")}
-        isLoading={formik.isSubmitting}
-        onPress={formik.submitForm}
       />
     </Sheet>
   );

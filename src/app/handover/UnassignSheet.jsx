@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { object, string } from "yup";
 
-import { useJobActionForm } from "@/app/handover/useJobActionForm";
+import { useJobActionForm } from "@/app/jobs/useJobActionForm";
 import ActionFooter from "@/components/common/ActionFooter";
 import FieldLayout from "@/components/common/FieldLayout";
 import OptionRow from "@/components/common/OptionRow";

@@ -94,7 +94,6 @@ export default function JobForm({ appBar, initialValues, editedJob }) {
         label={t("jobs.form.title")}
         placeholder={t("jobs.form.titlePlaceholder")}
         maxLength={JOB_INPUT_LIMITS.title.maxLength}
-        returnKeyType="done"
       />
       <SensitiveTextNotice text={formik.values.title} />
       <JobLocationFields formik={formik} />

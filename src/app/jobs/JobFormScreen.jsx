@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 import JobForm from "@/app/jobs/JobForm";
 import JobLoader from "@/app/jobs/JobLoader";
 import AppBar from "@/components/common/AppBar";
-import FormSkeleton from "@/components/jobs/FormSkeleton";
+import FormSkeleton from "@/components/common/FormSkeleton";
 import { useFormatters } from "@/hooks/useFormatters";
 import { selectCurrentUser } from "@/store/sessionSlice";
 import { getEditedJobValues, getNewJobValues, getRepeatedJobValues } from "@/utils/jobFormValues";

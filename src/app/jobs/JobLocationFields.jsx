@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import VenueField from "@/app/map/VenueField";
+import FieldRow from "@/components/common/FieldRow";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import SelectField from "@/components/common/SelectField";
-import FieldRow from "@/components/jobs/FieldRow";
 import { useProvinces } from "@/hooks/useProvinces";
 import { bindField } from "@/utils/bindField";
 import { getCityOptions, getDistrictOptions } from "@/utils/jobOptions";

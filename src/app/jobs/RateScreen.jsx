@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import JobLoader from "@/app/jobs/JobLoader";
 import RateForm from "@/app/jobs/RateForm";
 import AppBar from "@/components/common/AppBar";
-import FormSkeleton from "@/components/jobs/FormSkeleton";
+import FormSkeleton from "@/components/common/FormSkeleton";
 
 /** Rates the other party of the job `jobId`, or edits the user's rating of them. */
 export default function RateScreen({ navigation, route }) {

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import ActionFooter from "@/components/common/ActionFooter";
 import ErrorState from "@/components/common/ErrorState";
 import FormScreen from "@/components/common/FormScreen";
+import FormSkeleton from "@/components/common/FormSkeleton";
 import PillButton from "@/components/common/PillButton";
-import FormSkeleton from "@/components/jobs/FormSkeleton";
 import IdentityFields from "@/components/profile/IdentityFields";
 import { useProvinces } from "@/hooks/useProvinces";
 

@@ -1,10 +1,18 @@
-import { View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, View } from "react-native";
 
 import AppText from "@/components/common/AppText";
 import Icon from "@/components/common/Icon";
 
 /** Renders nothing without a `message`. */
 export default function FieldError({ message, className = "" }) {
+  // Only Android has live regions.
+  useEffect(() => {
+    if (message && Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message]);
+
   if (!message) return null;
   return (
     <View

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Screen from "@/components/common/Screen";
-import { GAP, GUTTER } from "@/styles/spacing";
+import { getKeyboardOverlap, GUTTER } from "@/styles/spacing";
 
 /** Space under the caret for the rest of the focused field and its error or first suggestion. */
 const FOCUSED_FIELD_MARGIN = 104;
@@ -13,8 +13,7 @@ const FOCUSED_FIELD_MARGIN = 104;
 export default function FormScreen({ appBar, footer, children }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  // The keyboard covers the bottom safe area, so the footer's inset slides behind it.
-  const coveredInset = Math.max(insets.bottom - GAP, 0);
+  const keyboardOverlap = getKeyboardOverlap(insets);
   const paddingBottom = GUTTER + (footer ? 0 : insets.bottom);
 
   return (
@@ -29,12 +28,12 @@ export default function FormScreen({ appBar, footer, children }) {
           paddingTop: GUTTER,
           paddingBottom,
         }}
-        bottomOffset={Math.max(footerHeight - coveredInset, 0) + FOCUSED_FIELD_MARGIN}
+        bottomOffset={Math.max(footerHeight - keyboardOverlap, 0) + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: coveredInset }}>
+      <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
         <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
       </KeyboardStickyView>
     </Screen>

@@ -2,8 +2,10 @@ import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect, useEffectEvent, useId, useLayoutEffect } from "react";
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { OverlayContext } from "@/contexts/OverlayContext";
+import { getKeyboardOverlap } from "@/styles/spacing";
 
 /**
  * Shows `children` over a scrim in the OverlayProvider, above the keyboard, while it is mounted.
@@ -15,6 +17,7 @@ export default function Overlay({ alignment, onClose, children }) {
   const id = useId();
   const { setOverlay, removeOverlay } = useContext(OverlayContext);
   const navigation = useContext(NavigationContext);
+  const keyboardOverlap = getKeyboardOverlap(useSafeAreaInsets());
   const requestClose = useEffectEvent(() => onClose());
 
   useLayoutEffect(() => {
@@ -25,7 +28,11 @@ export default function Overlay({ alignment, onClose, children }) {
   useLayoutEffect(() => {
     setOverlay(
       id,
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: alignment }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-keyboardOverlap}
+        style={{ flex: 1, justifyContent: alignment }}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -36,7 +43,7 @@ export default function Overlay({ alignment, onClose, children }) {
         {children}
       </KeyboardAvoidingView>,
     );
-  }, [id, setOverlay, alignment, onClose, children]);
+  }, [id, setOverlay, alignment, keyboardOverlap, onClose, children]);
 
   useEffect(() => navigation?.addListener("blur", () => requestClose()), [navigation]);
 

@@ -8,6 +8,9 @@ import FieldLayout from "@/components/common/FieldLayout";
 import Icon from "@/components/common/Icon";
 import { countCharacters } from "@/utils/turkishText";
 
+// Longer text scrolls inside the field, so the caret and the counter stay above the keyboard.
+const MULTILINE_CLASS_NAME = "max-h-48 min-h-[104px] py-3 leading-[21px]";
+
 function CharacterCounter({ text, maxLength }) {
   const characterCount = countCharacters(text ?? "");
 
@@ -34,6 +37,7 @@ export default function TextField({
   trailing,
   icon,
   multiline = false,
+  returnKeyType = "done",
   isOptional = false,
   className,
   ...inputProps
@@ -69,11 +73,13 @@ export default function TextField({
           accessibilityHint={error || hint}
           value={value}
           multiline={multiline}
-          returnKeyType={multiline ? undefined : "done"}
+          returnKeyType={multiline ? undefined : returnKeyType}
+          // An iOS number pad has no return key, and its toolbar's default label is in English.
+          inputAccessoryViewButtonLabel={t(`common.actions.${returnKeyType}`)}
           textAlignVertical={multiline ? "top" : "center"}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          className={multiline ? "min-h-[104px] py-3 leading-[21px]" : "min-h-12 py-2"}
+          className={multiline ? MULTILINE_CLASS_NAME : "min-h-12 py-2"}
           {...inputProps}
         />
         {multiline ? null : counter}

@@ -1,10 +1,10 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 
+import FieldRow from "@/components/common/FieldRow";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import SectionHeader from "@/components/common/SectionHeader";
 import TextField from "@/components/common/TextField";
-import FieldRow from "@/components/jobs/FieldRow";
 import { useFormatters } from "@/hooks/useFormatters";
 import { bindField } from "@/utils/bindField";
 import { CERTIFICATE_FIELD_LIMITS } from "@/utils/certificateForm";

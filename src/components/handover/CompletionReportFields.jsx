@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import DateTimeField from "@/components/common/DateTimeField";
 import FieldError from "@/components/common/FieldError";
+import FieldRow from "@/components/common/FieldRow";
 import SectionHeader from "@/components/common/SectionHeader";
 import TextField from "@/components/common/TextField";
-import FieldRow from "@/components/jobs/FieldRow";
 import { useTodayKey } from "@/contexts/CurrentTimeContext";
 import { COMPLETION_REPORT_INPUT_LIMITS } from "@/generated/fieldLimits";
 import { bindField } from "@/utils/bindField";

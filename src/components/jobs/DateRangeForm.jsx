@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import DateTimeField from "@/components/common/DateTimeField";
+import FieldRow from "@/components/common/FieldRow";
 import PillButton from "@/components/common/PillButton";
-import FieldRow from "@/components/jobs/FieldRow";
 import { useTodayKey } from "@/contexts/CurrentTimeContext";
 
 /** Picks a range of days. Moving one end past the other moves both, so the range stays valid. */

@@ -5,7 +5,7 @@ import Chip from "@/components/common/Chip";
 import ChipRow from "@/components/common/ChipRow";
 import DateTimeField from "@/components/common/DateTimeField";
 import FieldError from "@/components/common/FieldError";
-import FieldRow from "@/components/jobs/FieldRow";
+import FieldRow from "@/components/common/FieldRow";
 import { useTodayKey } from "@/contexts/CurrentTimeContext";
 import { useFormatters } from "@/hooks/useFormatters";
 import { bindField } from "@/utils/bindField";

@@ -1,8 +1,8 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
+import FieldRow from "@/components/common/FieldRow";
 import TextField from "@/components/common/TextField";
-import FieldRow from "@/components/jobs/FieldRow";
 import { useFormatters } from "@/hooks/useFormatters";
 import { bindField } from "@/utils/bindField";
 import { parseFee } from "@/utils/feeParser";
@@ -38,7 +38,6 @@ export default function JobTermsFields({ formik }) {
         label={t("jobs.form.fee")}
         suffix="₺"
         inputMode="decimal"
-        returnKeyType="done"
         onBlur={handleFeeBlur}
       />
     </FieldRow>

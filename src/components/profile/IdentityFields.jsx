@@ -32,7 +32,6 @@ export default function IdentityFields({ formik, provinces }) {
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="done"
         {...bindField(formik, "fullName")}
       />
       <SelectField
@@ -53,7 +52,6 @@ export default function IdentityFields({ formik, provinces }) {
       <TextField
         label={t("profile.fields.barRegistryNo")}
         inputMode="numeric"
-        enterKeyHint="done"
         {...bindField(formik, "barRegistryNo")}
       />
       <SelectField
@@ -68,7 +66,6 @@ export default function IdentityFields({ formik, provinces }) {
         placeholder="05xx xxx xx xx"
         inputMode="tel"
         autoComplete="tel"
-        enterKeyHint="done"
         {...bindField(formik, "phone")}
       />
     </>

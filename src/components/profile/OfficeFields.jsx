@@ -30,7 +30,7 @@ export default function OfficeFields({ formik }) {
         label={t("profile.fields.taxOffice")}
         isOptional
         autoCapitalize="words"
-        enterKeyHint="next"
+        returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => taxNumberRef.current.focus()}
         {...bindField(formik, "taxOffice")}
@@ -40,7 +40,6 @@ export default function OfficeFields({ formik }) {
         label={t("profile.fields.taxNumber")}
         isOptional
         inputMode="numeric"
-        enterKeyHint="done"
         {...bindField(formik, "taxNumber")}
       />
 
@@ -52,7 +51,6 @@ export default function OfficeFields({ formik }) {
         placeholder="TR00 0000 0000 0000 0000 0000 00"
         autoCapitalize="characters"
         autoCorrect={false}
-        enterKeyHint="done"
         {...bindField(formik, "iban")}
       />
     </>

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AccessibilityInfo, AppState, Platform } from "react-native";
 
 import AppBar from "@/components/common/AppBar";
 import AppText from "@/components/common/AppText";
@@ -38,6 +38,25 @@ test("a text field passes on pasted text that exceeds maxLength", async () => {
   expect(handleChange).toHaveBeenCalledWith("Duruşma");
   expect(screen.getByLabelText("Title")).not.toHaveProp("maxLength");
 });
+
+if (Platform.OS === "ios") {
+  test("a text field announces its error to VoiceOver", async () => {
+    await renderElement(<TextField label="Fee" value="" error="Enter a fee." />);
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      "Enter a fee.",
+      { queue: true },
+    );
+  });
+
+  test("a text field labels the toolbar button of the number pad", async () => {
+    await renderElement(
+      <TextField label="Fee" value="" inputMode="decimal" returnKeyType="next" />,
+    );
+
+    expect(screen.getByLabelText("Fee")).toHaveProp("inputAccessoryViewButtonLabel", "Next");
+  });
+}
 
 test("a select field reports the value of the chosen option", async () => {
   const handleChange = jest.fn();
