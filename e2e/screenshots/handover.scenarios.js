@@ -84,6 +84,10 @@ defineScenario("handover-owner", {
       await page.getByLabel("What is missing").fill("The second page of the record is missing.");
       await createState(["Send back", "More", "History"], "Substitute assigned")(page);
     },
+    reopened: async (page, { assignee, job }) => {
+      await assignee.post(`/jobs/${job.id}/unassign`, { reason: "unavailable" });
+      await createState(["Back"], "is no longer assigned")(page);
+    },
   },
 });
 

@@ -1,13 +1,12 @@
-import { useTranslation } from "react-i18next";
+import { useNavigation } from "@react-navigation/native";
 
 import CounterpartRow from "@/app/handover/CounterpartRow";
 import HandoverCard from "@/app/handover/HandoverCard";
 import PaymentCard from "@/app/handover/PaymentCard";
 import ReportCard from "@/app/handover/ReportCard";
 import Card from "@/components/common/Card";
-import NoticeBanner from "@/components/common/NoticeBanner";
 import AssignmentNotice from "@/components/handover/AssignmentNotice";
-import { isFormerAssignee } from "@/utils/assignments";
+import EndedAssignmentNotice from "@/components/handover/EndedAssignmentNotice";
 import { hasActiveAssignment } from "@/utils/jobStatus";
 
 /**
@@ -15,21 +14,23 @@ import { hasActiveAssignment } from "@/utils/jobStatus";
  * outlive an ended assignment.
  */
 export default function AssignmentSections({ job, statusSteps, scheduleRow }) {
-  const { t } = useTranslation();
+  const navigation = useNavigation();
   const isActive = hasActiveAssignment(job);
 
   return (
     <>
-      {isFormerAssignee(job) ? (
-        <NoticeBanner tone="info" icon="lock-closed" message={t("handover.notices.ended")} />
-      ) : null}
       {isActive ? (
         <Card variant="list">
           {statusSteps}
           {scheduleRow}
           <CounterpartRow job={job} />
         </Card>
-      ) : null}
+      ) : (
+        <EndedAssignmentNotice
+          job={job}
+          onOpenHistory={() => navigation.navigate("JobHistory", { jobId: job.id })}
+        />
+      )}
       {isActive && job.status === "assigned" ? <AssignmentNotice job={job} /> : null}
       {job.assignment.report ? (
         <>

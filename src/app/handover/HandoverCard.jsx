@@ -8,6 +8,7 @@ import CaseDetailsSummary from "@/components/handover/CaseDetailsSummary";
 import CertificateStatusRow from "@/components/handover/CertificateStatusRow";
 import { useGetCaseDetailsQuery } from "@/store/handoverApi";
 import { selectJobUploads } from "@/store/uploadsSlice";
+import { hasCaseDetails } from "@/utils/assignments";
 import { countFailedUploads, describeUploads } from "@/utils/attachmentFiles";
 
 function FilesRow({ job, onPress }) {
@@ -30,33 +31,45 @@ function FilesRow({ job, onPress }) {
   );
 }
 
-/** Links to the private records. The case details are expanded only while the work is ahead. */
+/**
+ * Links to the private records. The case details are expanded only while the work is ahead. A
+ * completed job omits the records that were skipped, because nobody can add them any more.
+ */
 export default function HandoverCard({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const caseDetailsQuery = useGetCaseDetailsQuery(job.id);
   const openScreen = (routeName) => navigation.navigate(routeName, { jobId: job.id });
+  const caseDetails = caseDetailsQuery.currentData;
+  const { certificateStatus } = job.assignment;
+  const isAssigned = job.status === "assigned";
+  const isCompleted = job.status === "completed";
+  const hasSkippedCaseDetails = isCompleted && caseDetails && !hasCaseDetails(caseDetails);
+  const hasSkippedCertificate = isCompleted && certificateStatus === "missing";
 
   return (
     <Card variant="list">
-      {job.status === "assigned" ? (
+      {isAssigned ? (
         <CaseDetailsSummary
           query={caseDetailsQuery}
           jobRole={job.role}
           onPress={() => openScreen("CaseDetails")}
         />
-      ) : (
+      ) : null}
+      {isAssigned || hasSkippedCaseDetails ? null : (
         <ListRow
           icon="lock-closed-outline"
           title={t("handover.caseDetails.title")}
-          subtitle={caseDetailsQuery.currentData?.fileNumber}
+          subtitle={caseDetails?.fileNumber}
           onPress={() => openScreen("CaseDetails")}
         />
       )}
-      <CertificateStatusRow
-        status={job.assignment.certificateStatus}
-        onPress={() => openScreen("Certificate")}
-      />
+      {hasSkippedCertificate ? null : (
+        <CertificateStatusRow
+          status={certificateStatus}
+          onPress={() => openScreen("Certificate")}
+        />
+      )}
       <FilesRow job={job} onPress={() => openScreen("Attachments")} />
     </Card>
   );

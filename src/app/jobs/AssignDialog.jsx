@@ -4,6 +4,7 @@ import JobActionDialog from "@/app/jobs/JobActionDialog";
 import InitialsAvatar from "@/components/common/InitialsAvatar";
 import ListRow from "@/components/common/ListRow";
 import NoticeBanner from "@/components/common/NoticeBanner";
+import VerifiedBadge from "@/components/common/VerifiedBadge";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useAssignJobMutation } from "@/store/jobsApi";
 
@@ -29,6 +30,7 @@ export default function AssignDialog({ application, hasOtherApplicants, isVisibl
         leading={<InitialsAvatar user={applicant} />}
         title={formatBarName(applicant)}
         subtitle={t("jobs.assign.registryNumber", { number: applicant.barRegistryNo })}
+        trailing={applicant.isVerified && <VerifiedBadge size={20} />}
         className="mt-1 rounded-field border border-outline px-3"
       />
       {hasScheduleConflict && <NoticeBanner message={t("jobs.applicants.scheduleConflict")} />}

@@ -18,7 +18,7 @@ export default function EmptyState({
 
   return (
     <View
-      className={`items-center gap-4 px-4 pb-8 ${isShortWindow ? "pt-2" : "pt-16"} ${className}`}
+      className={`items-center gap-4 px-4 pb-8 ${isShortWindow ? "pt-5" : "pt-16"} ${className}`}
     >
       {isShortWindow ? null : (
         <View className="h-24 w-24 items-center justify-center rounded-full border border-outline bg-surface">

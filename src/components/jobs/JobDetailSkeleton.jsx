@@ -4,6 +4,7 @@ import Card from "@/components/common/Card";
 import NavigationBarSurface from "@/components/common/NavigationBarSurface";
 import Skeleton from "@/components/common/Skeleton";
 import SkeletonGroup from "@/components/common/SkeletonGroup";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 function RowSkeleton() {
   return (
@@ -17,15 +18,32 @@ function RowSkeleton() {
   );
 }
 
+function HeadlineSkeleton() {
+  return (
+    <View className="gap-3">
+      <Skeleton className="h-6 w-36" />
+      <Skeleton className="h-[18px] w-3/5" />
+      <Skeleton className="h-[18px] w-2/5" />
+    </View>
+  );
+}
+
 export default function JobDetailSkeleton() {
+  const isHeadlinePinned = !useIsShortWindow();
+
   return (
     <>
-      <NavigationBarSurface className="gap-3 px-4 pb-4">
-        <Skeleton className="h-6 w-36" />
-        <Skeleton className="h-[18px] w-3/5" />
-        <Skeleton className="h-[18px] w-2/5" />
-      </NavigationBarSurface>
+      {isHeadlinePinned && (
+        <NavigationBarSurface className="px-4 pb-4">
+          <HeadlineSkeleton />
+        </NavigationBarSurface>
+      )}
       <SkeletonGroup className="gap-3 px-4 pt-3">
+        {!isHeadlinePinned && (
+          <Card>
+            <HeadlineSkeleton />
+          </Card>
+        )}
         <Card variant="list">
           <RowSkeleton />
           <RowSkeleton />

@@ -7,11 +7,19 @@ import JobStatusBadge from "@/components/common/JobStatusBadge";
 import SectionHeader from "@/components/common/SectionHeader";
 import { getApplicationDisplayStatus } from "@/utils/jobStatus";
 
+function getHint(job, status, t) {
+  if (job.allowedActions.includes("apply")) return t("jobs.application.applyAgainHint");
+  if (status === "pending") return t("jobs.application.pendingHint");
+  if (status === "rejected") return t("jobs.application.rejectedHint");
+  return null;
+}
+
 /** The user's own application to `job`. */
 export default function MyApplicationCard({ job }) {
   const { t } = useTranslation();
   const { message } = job.myApplication;
   const status = getApplicationDisplayStatus(job, job.myApplication.status);
+  const hint = getHint(job, status, t);
 
   return (
     <Card className="gap-1.5">
@@ -20,15 +28,7 @@ export default function MyApplicationCard({ job }) {
         <JobStatusBadge status={status} />
       </View>
       {message ? <AppText>{message}</AppText> : null}
-      {status === "pending" && (
-        <AppText variant="caption">{t("jobs.application.pendingHint")}</AppText>
-      )}
-      {status === "rejected" && (
-        <AppText variant="caption">{t("jobs.application.rejectedHint")}</AppText>
-      )}
-      {job.allowedActions.includes("apply") && (
-        <AppText variant="caption">{t("jobs.application.applyAgainHint")}</AppText>
-      )}
+      {hint && <AppText variant="caption">{hint}</AppText>}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import JobDetailScreen from "@/app/jobs/JobDetailScreen";
 
@@ -128,6 +128,29 @@ describe("report", () => {
 
     expect(await screen.findByText("Both witnesses were heard.")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Payment, ₺2,500, Unpaid" })).toBeOnTheScreen();
+  });
+});
+
+describe("a completed job", () => {
+  const RECORD_ROW_NAME = /^(Case details|Authorisation certificate)/;
+
+  test("omits the records that were skipped", async () => {
+    await renderJobDetail(buildGivenJob({ status: "completed" }));
+
+    await screen.findByRole("button", { name: /^Files/ });
+
+    await waitFor(() =>
+      expect(screen.queryAllByRole("button", { name: RECORD_ROW_NAME })).toHaveLength(0),
+    );
+  });
+
+  test("keeps the records that exist", async () => {
+    const job = buildGivenJob({ status: "completed", assignment: { certificateStatus: "filed" } });
+
+    await renderJobDetail(job, { state: { caseDetails: buildCaseDetails() } });
+
+    await screen.findByText("2026/418 E.");
+    expect(screen.getAllByRole("button", { name: RECORD_ROW_NAME })).toHaveLength(2);
   });
 });
 

@@ -64,6 +64,27 @@ describe("unassign", () => {
   });
 });
 
+describe("a job that its assignee has left", () => {
+  const job = buildGivenJob({
+    status: "open",
+    assignment: { endedAt: "2027-01-11T05:00:00.000Z" },
+  });
+
+  test("tells the owner who is no longer assigned", async () => {
+    await renderJobScreen(JobDetailScreen, job);
+
+    expect(await screen.findByText(/^Av. Deniz Şahin is no longer assigned/)).toBeOnTheScreen();
+  });
+
+  test("links to the history, which holds the reason", async () => {
+    const { pressButton, getCurrentRoute } = await renderJobScreen(JobDetailScreen, job);
+
+    await pressButton("History");
+
+    expect(getCurrentRoute()).toEqual({ name: "JobHistory", params: { jobId: job.id } });
+  });
+});
+
 describe("Not done", () => {
   const REJECTION_ROUTE = "POST /jobs/{id}/reject-completion";
 

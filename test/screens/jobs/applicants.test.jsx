@@ -90,6 +90,14 @@ describe("the applicant list", () => {
 });
 
 describe("assigning", () => {
+  test("shows the badge of a verified applicant", async () => {
+    await renderApplicants([{ applicant: buildUserProfile({ isVerified: true }) }]);
+
+    await pressButton("Assign Av. Deniz Şahin");
+
+    expect(screen.getByLabelText("Verified lawyer")).toBeOnTheScreen();
+  });
+
   test("first shows the applicant's bar and registry number", async () => {
     const { fakeApi } = await renderApplicants();
 

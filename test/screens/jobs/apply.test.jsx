@@ -134,4 +134,13 @@ describe("an applicant", () => {
 
     expect(screen.getByText("Rejected")).toBeOnTheScreen();
   });
+
+  test("is no longer told of another colleague once the job reopens", async () => {
+    await renderJobDetail(
+      buildAppliedJob({ role: "other", myApplication: { status: "rejected" } }),
+    );
+
+    expect(screen.getByText("You can apply again while the job is open.")).toBeOnTheScreen();
+    expect(screen.queryByText(/Another colleague was chosen/)).not.toBeOnTheScreen();
+  });
 });
