@@ -2,6 +2,7 @@ import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { englishTranslation } from "@/locales/en/translation";
+import { addDativeSuffix } from "@/locales/tr/timeSuffix";
 import { turkishTranslation } from "@/locales/tr/translation";
 
 export const i18n = createInstance();
@@ -14,6 +15,7 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would show its entities.
   interpolation: { escapeValue: false },
 });
+i18n.services.formatter.add("dative", addDativeSuffix);
 
 /**
  * @param {"system" | "tr" | "en"} preference

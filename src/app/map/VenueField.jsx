@@ -1,16 +1,18 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
-import { getVenueValues, UNLINKED_VALUES } from "@/app/map/jobVenueValues";
+import { estimateCity, getVenueValues, UNLINKED_VALUES } from "@/app/map/jobVenueValues";
 import { useCityProvince } from "@/app/map/useCityProvince";
 import VenueSuggestions from "@/app/map/VenueSuggestions";
 import Chip from "@/components/common/Chip";
+import NoticeBanner from "@/components/common/NoticeBanner";
 import TextField from "@/components/common/TextField";
 import PickVenueButton from "@/components/map/PickVenueButton";
 import { useServices } from "@/contexts/ServicesContext";
+import { useProvinces } from "@/hooks/useProvinces";
 import { useGetVenueQuery } from "@/store/mapApi";
 
 const MIN_SEARCH_LENGTH = 2;
@@ -28,11 +30,15 @@ function useVenuePicker(onPick) {
     navigation.setParams({ pickedLocation: undefined });
   }, [navigation, pickedLocation]);
 
-  return (params) => navigation.navigate("VenuePicker", { ...params, returnTo: route.name });
+  return (params) => {
+    Keyboard.dismiss();
+    navigation.navigate("VenuePicker", { ...params, returnTo: route.name });
+  };
 }
 
 /**
  * The job form's venue: any name, which a suggestion or the map can link to a venue or a point.
+ * For a point outside `city`, `onChange` also receives the new `city` and an empty `district`.
  *
  * @param {object} props
  * @param {import("@/app/map/jobVenueValues").JobVenueValues} props.value
@@ -41,15 +47,22 @@ export default function VenueField({ value, onChange, city, error, onBlur }) {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const { venueName, venueId, venuePoint } = value;
+  const { provinces } = useProvinces();
   const province = useCityProvince(city);
+  const pointCity = useMemo(
+    () => estimateCity(venuePoint, city, provinces),
+    [city, provinces, venuePoint],
+  );
   const { currentData: linkedVenue } = useGetVenueQuery(venueId ?? skipToken);
   const [hasTyped, setHasTyped] = useState(false);
   const canSuggest = hasTyped && !venueId && venueName.trim().length >= MIN_SEARCH_LENGTH;
 
   function applyLocation(changes) {
+    const nextCity = estimateCity(changes.venuePoint, city, provinces);
+    const cityChanges = nextCity === city ? {} : { city: nextCity, district: "" };
     Keyboard.dismiss();
     setHasTyped(false);
-    onChange({ ...value, ...changes });
+    onChange({ ...value, ...changes, ...cityChanges });
   }
 
   // Adding to the name ("Ankara Adliyesi, C Blok") keeps the link. Another name drops it.
@@ -97,6 +110,9 @@ export default function VenueField({ value, onChange, city, error, onBlur }) {
           className="self-start"
         />
       ) : null}
+      {pointCity === city ? null : (
+        <NoticeBanner message={t("map.field.otherCity", { city: pointCity })} />
+      )}
     </View>
   );
 }

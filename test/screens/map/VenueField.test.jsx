@@ -17,13 +17,13 @@ const LINKED_VALUE = {
   venuePoint: { lat: 38.45, lng: 27.18 },
 };
 
-async function renderField({ initialValue = EMPTY_VALUE, services } = {}) {
+async function renderField({ initialValue = EMPTY_VALUE, city = "İzmir", services } = {}) {
   const onChange = jest.fn();
 
   function Form() {
     const [value, setValue] = useState(initialValue);
     return (
-      <VenueField value={value} city="İzmir" onChange={onChange.mockImplementation(setValue)} />
+      <VenueField value={value} city={city} onChange={onChange.mockImplementation(setValue)} />
     );
   }
 
@@ -94,6 +94,12 @@ test("clearing the point keeps the name", async () => {
   expect(onChange).toHaveBeenLastCalledWith({ ...EMPTY_VALUE, venueName: venue.name });
 });
 
+test("warns when the point is outside the job's city", async () => {
+  await renderField({ initialValue: LINKED_VALUE, city: "Ankara" });
+
+  expect(await screen.findByText(/This point seems to be in İzmir/)).toBeOnTheScreen();
+});
+
 describe("the picker", () => {
   async function openPicker(options) {
     const result = await renderField(options);
@@ -131,6 +137,27 @@ describe("the picker", () => {
       venueId: null,
       venuePoint: POINT,
     });
+  });
+
+  test("changes the city and clears the district for a venue in another province", async () => {
+    const { onChange, user } = await renderField({ city: "Ankara", services: { MapView: null } });
+
+    await user.press(screen.getByRole("button", { name: "Pick from list" }));
+    await user.press(await findVenueRow(venue));
+
+    expect(await screen.findByDisplayValue(venue.name)).toBeOnTheScreen();
+    expect(onChange).toHaveBeenLastCalledWith({ ...LINKED_VALUE, city: "İzmir", district: "" });
+  });
+
+  test("keeps the city for an outlying point that is slightly nearer to another centre", async () => {
+    const { onChange, user } = await openPicker();
+    const kirazPoint = { lat: 38.23, lng: 28.2 };
+
+    await fireEventAsync.press(screen.getByTestId("map"), kirazPoint);
+    await user.press(screen.getByRole("button", { name: "Use this point" }));
+
+    expect(await screen.findByText("Point on map")).toBeOnTheScreen();
+    expect(onChange).toHaveBeenLastCalledWith({ ...EMPTY_VALUE, venuePoint: kirazPoint });
   });
 
   test("moves the map to a search result", async () => {
