@@ -29,7 +29,7 @@ export default function MapPanelHeader({ state }) {
       title={t(state.isNearUser ? "map.list.nearbyTitle" : "map.list.areaTitle")}
       value={state.searchText}
       onChange={state.setSearchText}
-      onFocus={() => state.setSheetSize("full")}
+      onFocus={() => state.resizeSheet("full")}
     />
   );
 }

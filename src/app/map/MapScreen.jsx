@@ -62,7 +62,7 @@ export default function MapScreen({ navigation }) {
       controls={controls}
       mapButton={<LocateButton userLocation={state.userLocation} onLocate={state.showPoint} />}
       size={state.sheetSize}
-      onSizeChange={state.setSheetSize}
+      onSizeChange={state.resizeSheet}
       header={<MapPanelHeader state={state} />}
     >
       <MapStatusBar />

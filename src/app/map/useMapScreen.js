@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { Keyboard, useWindowDimensions } from "react-native";
 
+import { useAndroidBack } from "@/app/map/useAndroidBack";
 import { useDefaultCamera } from "@/app/map/useDefaultCamera";
 import { useMapCamera } from "@/app/map/useMapCamera";
 import { useUserLocation } from "@/app/map/useUserLocation";
@@ -24,14 +25,20 @@ export function useMapScreen() {
   const mapCamera = useMapCamera(useDefaultCamera());
   const { viewport, moveCamera } = mapCamera;
 
-  function showPoint({ lat, lng }) {
+  function showPoint({ lat, lng }, minZoom = ZOOM_LEVELS.district) {
     if (!hasMap) return;
-    moveCamera({ center: { lat, lng }, zoom: Math.max(viewport.zoom, ZOOM_LEVELS.district) });
+    moveCamera({ center: { lat, lng }, zoom: Math.max(viewport.zoom, minZoom) });
+  }
+
+  function resizeSheet(size) {
+    // The keyboard would cover a smaller sheet and its search field.
+    if (size !== "full") Keyboard.dismiss();
+    setSheetSize(size);
   }
 
   const selection = useVenueSelection((venue) => {
-    setSheetSize("half");
-    showPoint(venue);
+    resizeSheet("half");
+    showPoint(venue, venue.presenceCount > 0 ? ZOOM_LEVELS.venue : ZOOM_LEVELS.district);
   });
   const userLocation = useUserLocation({
     onRelocate(nextPosition) {
@@ -40,6 +47,11 @@ export function useMapScreen() {
   });
   const { position } = userLocation;
   const isNearUser = Boolean(position) && (!hasMap || isInViewport(position, viewport, width));
+  const isSheetFull = hasMap && sheetSize === "full";
+
+  useAndroidBack(isSheetFull || Boolean(selection.venueId), () =>
+    isSheetFull ? resizeSheet("half") : selection.clearVenue(),
+  );
 
   return {
     ...selection,
@@ -54,6 +66,6 @@ export function useMapScreen() {
     searchText,
     setSearchText,
     sheetSize,
-    setSheetSize,
+    resizeSheet,
   };
 }

@@ -1,23 +1,9 @@
-import { useFocusEffect, useNavigation, useRoute } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
-import { BackHandler, Keyboard, Platform } from "react-native";
 
 import { useLiveRefresh } from "@/app/map/useLiveRefresh";
 import { useGetVenueQuery } from "@/store/mapApi";
-
-function useAndroidBack(isEnabled, onBack) {
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled || Platform.OS !== "android") return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isEnabled, onBack]),
-  );
-}
 
 /**
  * Keeps the selected venue in the route's `venueId` param, which other screens can set too.
@@ -35,7 +21,6 @@ export function useVenueSelection(onSelect) {
 
   const selectVenue = useCallback(
     (nextVenue) => {
-      Keyboard.dismiss();
       setPressedVenue(nextVenue);
       navigation.setParams({ venueId: nextVenue.id });
     },
@@ -48,7 +33,6 @@ export function useVenueSelection(onSelect) {
     if (isLoaded) reportSelection();
   }, [isLoaded, params]);
   useLiveRefresh(query);
-  useAndroidBack(Boolean(venueId), clearVenue);
 
   return { venueId, venue, selectVenue, clearVenue };
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import OfflineBar from "@/components/common/OfflineBar";
 import Screen from "@/components/common/Screen";
 import MapSheet from "@/components/map/MapSheet";
+import { GAP } from "@/styles/spacing";
 
 const COLLAPSED_SHEET_HEIGHT = 84;
 const HALF_SHEET_RATIO = 0.48;
@@ -31,8 +32,8 @@ export default function MapLayout({ renderMap, controls, mapButton, ...sheetProp
     <Screen>
       {sheetArea ? renderMap({ top, bottom }) : null}
       <View
-        className="gap-1 pb-2"
-        style={[styles.passThrough, { marginTop: safeAreaInsets.top + 4 }]}
+        className="gap-1 pb-2 pt-1"
+        style={[styles.passThrough, { marginTop: Math.max(safeAreaInsets.top, GAP) }]}
       >
         {controls}
         <OfflineBar className="mx-4 rounded-field" />

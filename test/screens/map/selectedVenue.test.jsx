@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 
 import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 
@@ -6,7 +7,7 @@ import { throwProblem } from "../../fakeApi/responses";
 import { buildEntitlements } from "../../fixtures/memberships";
 import { buildMe } from "../../fixtures/users";
 import { buildPresence, buildVenue } from "../../fixtures/venues";
-import { findVenueRow, getMapCamera, renderMapScreen } from "./mapScreenActions";
+import { findPin, findVenueRow, getMapCamera, renderMapScreen } from "./mapScreenActions";
 
 jest.mock("@/hooks/useIsNarrowWindow");
 
@@ -35,6 +36,12 @@ describe("a selected venue", () => {
     await findContactButton();
 
     expect(getMapCamera().center).toEqual({ lat: venue.lat, lng: venue.lng });
+  });
+
+  test("is shown close enough for the pins of its present users", async () => {
+    await renderSelectedVenue();
+
+    expect(await findPin({ name: "Av. Deniz Şahin at Ankara Adliyesi" })).toBeOnTheScreen();
   });
 
   test("lists each present user with a rating and an end time", async () => {
@@ -131,3 +138,31 @@ describe("Contact", () => {
     expect(await screen.findByText("Nobody is visible here now")).toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === "android") {
+  describe("Android back", () => {
+    const pressBack = () => act(async () => BackHandler.addEventListener.mock.lastCall[1]());
+
+    beforeEach(() => {
+      jest.spyOn(BackHandler, "addEventListener");
+    });
+
+    test("clears the selection", async () => {
+      const { user } = await renderMapScreen({ state: { venues: [venue] } });
+      await user.press(await findVenueRow(venue));
+
+      await pressBack();
+
+      expect(await screen.findByRole("heading", { name: "Nearby" })).toBeOnTheScreen();
+    });
+
+    test("lowers a full-height sheet", async () => {
+      const { user } = await renderMapScreen();
+      await user.press(screen.getByRole("button", { name: "Expand list" }));
+
+      await pressBack();
+
+      expect(screen.getByRole("button", { name: "Expand list" })).toBeOnTheScreen();
+    });
+  });
+}
