@@ -44,7 +44,7 @@ export default function DeveloperPanel() {
           <>
             <BillingSection />
             <LocationSection />
-            <NotificationsSection />
+            <NotificationsSection onPushOpened={sheet.close} />
           </>
         )}
         <AppText variant="caption">{`Server: ${config.apiUrl}`}</AppText>

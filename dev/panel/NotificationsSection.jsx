@@ -40,12 +40,17 @@ function PermissionControl() {
 }
 
 /** Sets the preview's permission and lists the recorded pushes. Pressing one opens its link. */
-export default function NotificationsSection() {
+export default function NotificationsSection({ onPushOpened }) {
   const dispatch = useDispatch();
   const { push } = useServices();
   const [pushes, setPushes] = useState(push.getPushes);
 
   useEffect(() => push.onReceive(() => setPushes(push.getPushes())).remove, [push]);
+
+  function openPush(url) {
+    dispatch(deepLinkReceived(url));
+    onPushOpened();
+  }
 
   return (
     <PanelSection title="Notifications">
@@ -59,7 +64,7 @@ export default function NotificationsSection() {
           icon="notifications-outline"
           title={title}
           subtitle={body}
-          onPress={() => dispatch(deepLinkReceived(data.url))}
+          onPress={() => openPush(data.url)}
         />
       ))}
     </PanelSection>
