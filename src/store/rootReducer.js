@@ -9,6 +9,7 @@ import { locationPermissionSlice } from "@/store/locationPermissionSlice";
 import { notificationPermissionSlice } from "@/store/notificationPermissionSlice";
 import { outboxSlice } from "@/store/outboxSlice";
 import { persistCache, persistSlice } from "@/store/persistence/persistedReducers";
+import { upcomingJobsTransform } from "@/store/persistence/upcomingJobsSnapshot";
 import { reportDraftsSlice } from "@/store/reportDraftsSlice";
 import { isUserResetAction, sessionSlice } from "@/store/sessionSlice";
 import { settingsSlice } from "@/store/settingsSlice";
@@ -33,7 +34,9 @@ export function createRootReducer(storage) {
     connectivity: connectivitySlice.reducer,
     deepLink: deepLinkSlice.reducer,
     // The token stays out of AsyncStorage; `tokenStorage` keeps it.
-    session: persist(sessionSlice, { whitelist: ["user", "userId", "isSuspended"] }),
+    session: persist(sessionSlice, {
+      whitelist: ["user", "userId", "isSuspended", "isRevocationUnconfirmed"],
+    }),
     settings: persist(settingsSlice),
 
     jobFilters: persist(scopeToUser(jobFiltersSlice)),
@@ -42,7 +45,7 @@ export function createRootReducer(storage) {
     notificationPermission: notificationPermissionSlice.reducer,
     uploads: scopeToUser(uploadsSlice).reducer,
     reportDrafts: persist(scopeToUser(reportDraftsSlice)),
-    upcomingJobs: persist(scopeToUser(upcomingJobsSlice)),
+    upcomingJobs: persist(scopeToUser(upcomingJobsSlice), { transforms: [upcomingJobsTransform] }),
     defaultReminder: persist(scopeToUser(defaultReminderSlice)),
     locationPermission: locationPermissionSlice.reducer,
   });

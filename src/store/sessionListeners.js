@@ -4,6 +4,7 @@ import { api } from "@/store/api";
 import {
   accountSuspended,
   profileReceived,
+  selectHasRevocationSucceeded,
   selectIsSessionActive,
   selectToken,
   selectUserId,
@@ -62,6 +63,10 @@ export function addSessionListeners(startListening) {
   startListening({
     matcher: isAnyOf(signedOut, userChanged, isRestoreWithoutToken),
     effect: (action, { dispatch }) => dispatch(api.util.resetApiState()),
+  });
+  startListening({
+    predicate: (action, state) => selectHasRevocationSucceeded(state),
+    effect: (action, { dispatch }) => dispatch(signedOut()),
   });
   startListening({ actionCreator: sessionExpired, effect: clearCacheOfExpiredSession });
   startListening({

@@ -8,12 +8,15 @@ const initialState = {
   /** The owner of the data on this device. Unlike `user`, it outlives an expired session. */
   userId: null,
   isSuspended: false,
+  /** A sign-out or an account deletion got no response, so the server may have carried it out. */
+  isRevocationUnconfirmed: false,
 };
 
 function storeProfile(state, user) {
   state.user = user;
   state.userId = user.id;
   state.isSuspended = user.isSuspended;
+  state.isRevocationUnconfirmed = false;
 }
 
 function clearCredentials(state) {
@@ -50,10 +53,14 @@ export const sessionSlice = createSlice({
     accountSuspended(state) {
       state.isSuspended = true;
     },
+    revocationResponseLost(state) {
+      state.isRevocationUnconfirmed = true;
+    },
     sessionExpired: clearCredentials,
     signedOut(state) {
       clearCredentials(state);
       state.userId = null;
+      state.isRevocationUnconfirmed = false;
     },
   },
   selectors: {
@@ -63,6 +70,8 @@ export const sessionSlice = createSlice({
     selectSessionStatus: getStatus,
     selectIsSessionActive: (state) => getStatus(state) === "active",
     selectHasSessionExpired: (state) => !state.token && state.userId !== null,
+    selectHasRevocationSucceeded: (state) =>
+      state.isRevocationUnconfirmed && getStatus(state) === "signedOut",
   },
 });
 
@@ -71,6 +80,7 @@ export const {
   signedIn,
   profileReceived,
   accountSuspended,
+  revocationResponseLost,
   sessionExpired,
   signedOut,
 } = sessionSlice.actions;
@@ -81,6 +91,7 @@ export const {
   selectSessionStatus,
   selectIsSessionActive,
   selectHasSessionExpired,
+  selectHasRevocationSucceeded,
 } = sessionSlice.selectors;
 
 /** The status became "active": at launch, after sign-in or after Profile Setup. */

@@ -1,6 +1,8 @@
 import { authApi } from "@/store/authApi";
-import { sessionRestored, signedIn, signedOut } from "@/store/sessionSlice";
+import { selectIsOnline } from "@/store/connectivitySlice";
+import { revocationResponseLost, sessionRestored, signedIn, signedOut } from "@/store/sessionSlice";
 import { usersApi } from "@/store/usersApi";
+import { isConnectionError } from "@/utils/errorMessages";
 import { logger } from "@/utils/logger";
 
 /** Reads the stored token. An unreadable keystore leads to Sign-in, not to an endless splash. */
@@ -33,9 +35,19 @@ export function signIn({ email, code }) {
   };
 }
 
+/** Runs a mutation `endpoint` that revokes the session, and records a lost response. */
+function revokeSession(endpoint) {
+  return async (dispatch, getState) => {
+    const isSent = selectIsOnline(getState());
+    const result = await dispatch(endpoint.initiate());
+    if (isSent && isConnectionError(result.error)) dispatch(revocationResponseLost());
+    return result;
+  };
+}
+
 export function signOut() {
   return async (dispatch) => {
-    const result = await dispatch(authApi.endpoints.deleteSession.initiate());
+    const result = await dispatch(revokeSession(authApi.endpoints.deleteSession));
     // After a 401 there is nothing left to revoke.
     if (result.error && result.error.code !== "unauthorized") return result;
     dispatch(signedOut());
@@ -45,7 +57,7 @@ export function signOut() {
 
 export function deleteAccount() {
   return async (dispatch) => {
-    const result = await dispatch(usersApi.endpoints.deleteMe.initiate());
+    const result = await dispatch(revokeSession(usersApi.endpoints.deleteMe));
     if (!result.error) dispatch(signedOut());
     return result;
   };
