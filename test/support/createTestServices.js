@@ -50,6 +50,7 @@ export function createTestServices({ fakeApi, url }) {
     ...createMessagingServices(fakeApi),
     ...createFileServiceFakes(),
     alarms: createFakeAlarms(),
+    appearance: { setTheme: jest.fn() },
     location: createFakeLocation(),
     MapView: FakeMapView,
   };

@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 
 import { alarms } from "@/services/device/alarms";
+import { appearance } from "@/services/device/appearance";
 import { createMapView } from "@/services/device/createMapView";
 import DateTimePicker from "@/services/device/DateTimePicker";
 import { deepLinks } from "@/services/device/deepLinks";
@@ -40,6 +41,7 @@ export function createDeviceServices(config) {
     filePicker,
     systemActions,
     alarms,
+    appearance,
     location,
     MapView: createMapView(config.mapboxToken),
   };

@@ -10,7 +10,7 @@ import { selectTheme, themeChanged } from "@/store/settingsSlice";
 import { usersApi } from "@/store/usersApi";
 
 import { SIGN_IN_CODE } from "../../fakeApi/accountHandlers";
-import { throwHttpError, throwProblem } from "../../fakeApi/responses";
+import { throwHttpError, throwProblem, throwTimeout } from "../../fakeApi/responses";
 import { createId } from "../../fixtures/ids";
 import { buildJob } from "../../fixtures/jobs";
 import { buildMe, CURRENT_USER_ID } from "../../fixtures/users";
@@ -143,6 +143,46 @@ describe("signing out", () => {
     expect(error).toBeUndefined();
     expect(selectDraft(store.getState(), THREAD_ID)).toBe("");
   });
+});
+
+describe.each([
+  ["a sign-out", "DELETE /auth/session", signOut],
+  ["an account deletion", "DELETE /me", deleteAccount],
+])("after the response to %s is lost", (_, route, createThunk) => {
+  async function startStoreWithLostResponse() {
+    const testStore = await startStoreWithUserData();
+    testStore.fakeApi.setHandler(route, throwTimeout);
+    await testStore.store.dispatch(createThunk());
+    return testStore;
+  }
+
+  test("a 401 leaves nothing of the user, even after a restart", async () => {
+    const testStore = await startStoreWithLostResponse();
+    const store = await testStore.restartStore();
+
+    await expireSession({ ...testStore, store });
+
+    expect(readStorage(testStore.services)).not.toMatch(FIRST_USER_DATA);
+  });
+
+  test("a session that proves valid keeps its outbox when it later expires", async () => {
+    const testStore = await startStoreWithLostResponse();
+    await testStore.store.dispatch(fetchMe());
+
+    await expireSession(testStore);
+
+    expect(selectDraft(testStore.store.getState(), THREAD_ID)).toBe(DRAFT_TEXT);
+  });
+});
+
+test("the stored theme is applied to the system's views at launch", async () => {
+  const { store, services, restartStore } = await startTestStore();
+  store.dispatch(themeChanged("dark"));
+  services.appearance.setTheme.mockClear();
+
+  await restartStore();
+
+  expect(services.appearance.setTheme.mock.calls).toEqual([["dark"]]);
 });
 
 describe("an expired session", () => {
