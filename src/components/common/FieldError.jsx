@@ -1,17 +1,12 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, Platform, View } from "react-native";
+import { View } from "react-native";
 
 import AppText from "@/components/common/AppText";
 import Icon from "@/components/common/Icon";
+import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 
 /** Renders nothing without a `message`. */
 export default function FieldError({ message, className = "" }) {
-  // Only Android has live regions.
-  useEffect(() => {
-    if (message && Platform.OS === "ios") {
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-    }
-  }, [message]);
+  useVoiceOverAnnouncement(message);
 
   if (!message) return null;
   return (

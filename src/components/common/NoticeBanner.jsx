@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import AppText from "@/components/common/AppText";
 import Icon from "@/components/common/Icon";
+import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import TextLink from "@/components/common/TextLink";
 import { TONES } from "@/styles/tones";
 
@@ -22,6 +23,7 @@ export default function NoticeBanner({
   className = "",
 }) {
   const { fillClassName, color } = TONES[tone];
+  useVoiceOverAnnouncement(tone === "accent" ? message : null);
 
   return (
     <View
