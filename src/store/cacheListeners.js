@@ -3,6 +3,8 @@ import { isAnyOf, isRejectedWithValue } from "@reduxjs/toolkit";
 import { api } from "@/store/api";
 import { connectionRestored, selectIsOnline } from "@/store/connectivitySlice";
 import { appForegrounded } from "@/store/lifecycleActions";
+import { isOfflineJobQuery, selectOfflineJobIds } from "@/store/offlineJobs";
+import { refetchQuery } from "@/store/queryUpdates";
 import { catchUpRequested } from "@/store/realtimeActions";
 import { sessionActivated } from "@/store/sessionSlice";
 import { usersApi } from "@/store/usersApi";
@@ -16,20 +18,39 @@ const EVICTING_ERROR_CODES = [
 const PROVINCES_MAX_AGE_SECONDS = 24 * 60 * 60;
 
 /**
- * Refetches the queries that have a subscriber. RTK Query's `refetchOnFocus` and
- * `refetchOnReconnect` would also delete all other entries, which offline use depends on.
+ * Only these entries are refetched. RTK Query's `refetchOnFocus` and `refetchOnReconnect` would
+ * also delete all others, which offline use depends on.
  */
-function refetchSubscribedQueries(action, { dispatch, getState }) {
-  if (!selectIsOnline(getState())) return;
-
+function listSubscribedEntries({ dispatch, getState }) {
   const { getSubscriptionCount } = dispatch(api.util.getMiddlewareState());
-  const subscribedEntries = api.util
+  return api.util
     .selectAllQueryEntries(getState())
-    .filter(({ queryCacheKey }) => getSubscriptionCount(queryCacheKey) > 0);
-  for (const { endpointName, originalArgs } of subscribedEntries) {
-    const endpoint = api.endpoints[endpointName];
-    dispatch(endpoint.initiate(originalArgs, { subscribe: false, forceRefetch: true }));
+    .map((entry) => ({ ...entry, subscriptionCount: getSubscriptionCount(entry.queryCacheKey) }))
+    .filter(({ subscriptionCount }) => subscriptionCount > 0);
+}
+
+/** Skips the offline copies that no screen shows. The socket and its catch-up keep them current. */
+function refetchDisplayedQueries(action, listenerApi) {
+  const state = listenerApi.getState();
+  if (!selectIsOnline(state)) return;
+
+  const offlineJobIds = selectOfflineJobIds(state);
+  for (const entry of listSubscribedEntries(listenerApi)) {
+    const endpoint = api.endpoints[entry.endpointName];
+    const isOfflineCopy = entry.subscriptionCount === 1 && isOfflineJobQuery(entry, offlineJobIds);
+    if (isOfflineCopy && endpoint.select(entry.originalArgs)(state).isSuccess) continue;
+
+    const options = { subscribe: false, forceRefetch: true };
+    listenerApi.dispatch(endpoint.initiate(entry.originalArgs, options));
   }
+}
+
+function refetchSubscribedQueries(action, listenerApi) {
+  return Promise.all(
+    listSubscribedEntries(listenerApi).map(({ endpointName, originalArgs }) =>
+      refetchQuery(listenerApi, api.endpoints[endpointName], originalArgs),
+    ),
+  );
 }
 
 function isQueryRefusal(action) {
@@ -54,9 +75,10 @@ function prefetchProvinces(action, { dispatch }) {
 
 export function addCacheListeners(startListening) {
   startListening({
-    matcher: isAnyOf(appForegrounded, connectionRestored, catchUpRequested),
-    effect: refetchSubscribedQueries,
+    matcher: isAnyOf(appForegrounded, connectionRestored),
+    effect: refetchDisplayedQueries,
   });
+  startListening({ actionCreator: catchUpRequested, effect: refetchSubscribedQueries });
   startListening({ predicate: isQueryRefusal, effect: evictQueryData });
   startListening({ actionCreator: sessionActivated, effect: prefetchProvinces });
 }

@@ -9,10 +9,10 @@ import {
   notificationPermissionChanged,
   requestNotificationPermission,
 } from "@/store/notificationPermissionSlice";
-import { refetchQuery } from "@/store/queryUpdates";
-import { catchUpRequested, pushReceived } from "@/store/realtimeActions";
+import { pushReceived } from "@/store/realtimeActions";
 import {
   isUserResetAction,
+  selectIsSessionActive,
   selectSessionStatus,
   selectUserId,
   sessionActivated,
@@ -67,6 +67,12 @@ function subscribeToUpcomingJobs(action, { dispatch }) {
   dispatch(listUpcomingJobs.initiate(undefined, { forceRefetch: true }));
 }
 
+/** After a job's push, this joins the request that the job's invalidation has just started. */
+function refetchUpcomingJobs(action, { dispatch, getState }) {
+  if (!selectIsSessionActive(getState())) return;
+  dispatch(listUpcomingJobs.initiate(undefined, { subscribe: false, forceRefetch: true }));
+}
+
 function isFirstFetch(action, state, previousState) {
   return listUpcomingJobs.matchFulfilled(action) && selectUpcomingJobs(previousState) === null;
 }
@@ -82,10 +88,7 @@ export function addCalendarListeners(startListening) {
   let reconcileAlarms;
 
   startListening({ actionCreator: sessionActivated, effect: subscribeToUpcomingJobs });
-  startListening({
-    matcher: isAnyOf(pushReceived, catchUpRequested),
-    effect: (action, listenerApi) => refetchQuery(listenerApi, listUpcomingJobs),
-  });
+  startListening({ actionCreator: pushReceived, effect: refetchUpcomingJobs });
   startListening({ predicate: isFirstFetch, effect: requestPermissionForAlarms });
   startListening({
     predicate: shouldReconcile,

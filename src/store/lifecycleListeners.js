@@ -2,10 +2,12 @@ import { AppState } from "react-native";
 
 import { deepLinkReceived } from "@/store/deepLinkSlice";
 import { appBackgrounded, appForegrounded, appStarted } from "@/store/lifecycleActions";
+import { selectIsAppVisible } from "@/store/visibilitySlice";
 
-function subscribeToAppState(action, { dispatch }) {
+function subscribeToAppState(action, { dispatch, getState }) {
   AppState.addEventListener("change", (appState) => {
-    if (appState === "active") dispatch(appForegrounded());
+    // iOS also reports "active" after a system prompt or Control Centre, with no background.
+    if (appState === "active" && !selectIsAppVisible(getState())) dispatch(appForegrounded());
     if (appState === "background") dispatch(appBackgrounded());
   });
 }

@@ -5,7 +5,7 @@ import { jobsApi } from "@/store/jobsApi";
 import { selectIsSessionActive } from "@/store/sessionSlice";
 import { selectUpcomingJobs } from "@/store/upcomingJobsSlice";
 
-/** Each job costs two requests at every refresh. */
+/** Each job costs two requests whenever the socket connects. */
 const MAX_OFFLINE_JOB_COUNT = 50;
 const DETAIL_ENDPOINTS = [jobsApi.endpoints.getJob, handoverApi.endpoints.getCaseDetails];
 
@@ -16,6 +16,13 @@ export const selectOfflineJobIds = createSelector([selectUpcomingJobs], (jobs) =
     .slice(0, MAX_OFFLINE_JOB_COUNT)
     .map(({ id }) => id),
 );
+
+/** Returns whether a cache entry holds the job details or case details of one of `jobIds`. */
+export function isOfflineJobQuery({ endpointName, originalArgs }, jobIds) {
+  return (
+    DETAIL_ENDPOINTS.some(({ name }) => name === endpointName) && jobIds.includes(originalArgs)
+  );
+}
 
 function haveOfflineJobsChanged(action, state, previousState) {
   return (
@@ -31,8 +38,10 @@ function haveOfflineJobsChanged(action, state, previousState) {
 export function addOfflineJobListeners(startListening) {
   const subscriptionsByJobId = new Map();
 
-  function updateSubscriptions(action, { dispatch, getState }) {
+  function updateSubscriptions(action, { dispatch, getState, getOriginalState }) {
     const jobIds = selectIsSessionActive(getState()) ? selectOfflineJobIds(getState()) : [];
+    // When the session becomes active, the socket's first catch-up refreshes the cached jobs.
+    const options = { forceRefetch: selectIsSessionActive(getOriginalState()) };
 
     for (const [jobId, subscriptions] of subscriptionsByJobId) {
       if (jobIds.includes(jobId)) continue;
@@ -40,7 +49,9 @@ export function addOfflineJobListeners(startListening) {
       for (const subscription of subscriptions) subscription.unsubscribe();
     }
     for (const jobId of jobIds.filter((id) => !subscriptionsByJobId.has(id))) {
-      const subscriptions = DETAIL_ENDPOINTS.map((endpoint) => dispatch(endpoint.initiate(jobId)));
+      const subscriptions = DETAIL_ENDPOINTS.map((endpoint) =>
+        dispatch(endpoint.initiate(jobId, options)),
+      );
       subscriptionsByJobId.set(jobId, subscriptions);
     }
   }

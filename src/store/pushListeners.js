@@ -7,13 +7,10 @@ import {
   refreshNotificationPermission,
   requestNotificationPermission,
 } from "@/store/notificationPermissionSlice";
-import { notificationsApi } from "@/store/notificationsApi";
 import { messageQueued } from "@/store/outboxSlice";
 import { jobChanged, notificationReceived, pushReceived } from "@/store/realtimeActions";
-import { hasOnlineTokenChanged, selectOnlineToken } from "@/store/realtimeListeners";
 import { isUserResetAction } from "@/store/sessionSlice";
 import { selectVisibleThreadId } from "@/store/visibilitySlice";
-import { logger } from "@/utils/logger";
 
 const { applyToJob, createJob } = jobsApi.endpoints;
 
@@ -24,29 +21,7 @@ const isAwaitingAnswer = isAnyOf(
   messageQueued,
 );
 
-function uploadPushToken(token, { dispatch, getState, extra: { push } }) {
-  if (!selectOnlineToken(getState())) return;
-
-  const { updatePushToken } = notificationsApi.endpoints;
-  dispatch(updatePushToken.initiate({ token, platform: push.platform }, { track: false }));
-}
-
-/** A failure needs no retry of its own: this runs again on every reconnect and foreground. */
-async function registerDevice(action, listenerApi) {
-  if (!selectOnlineToken(listenerApi.getState())) return;
-
-  try {
-    uploadPushToken(await listenerApi.extra.push.register(), listenerApi);
-  } catch (error) {
-    logger.warn("The system issued no push token:", error);
-  }
-}
-
-function subscribeToNotifications(action, listenerApi) {
-  const { dispatch, getState } = listenerApi;
-  const { notifications, push } = listenerApi.extra;
-
-  push.onTokenChange((token) => uploadPushToken(token, listenerApi));
+function subscribeToNotifications(action, { dispatch, getState, extra: { notifications, push } }) {
   push.onReceive((data) => dispatch(pushReceived(data)));
   notifications.setForegroundFilter(
     ({ threadId }) => !threadId || threadId !== selectVisibleThreadId(getState()),
@@ -64,11 +39,9 @@ function refreshPushedJob({ payload: { type, jobId } }, { dispatch }) {
   dispatch(notificationReceived({ type, jobId }));
 }
 
-/** Connects the system's notifications to the store: token, permission, arrival and taps. */
+/** Connects the system's notifications to the store: permission, arrival and taps. */
 export function addPushListeners(startListening) {
   startListening({ actionCreator: appStarted, effect: subscribeToNotifications });
-  startListening({ predicate: hasOnlineTokenChanged, effect: registerDevice });
-  startListening({ actionCreator: appForegrounded, effect: registerDevice });
   startListening({ actionCreator: pushReceived, effect: refreshPushedJob });
   startListening({
     matcher: isAnyOf(appStarted, appForegrounded),

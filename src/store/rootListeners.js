@@ -9,6 +9,7 @@ import { addOfflineJobListeners } from "@/store/offlineJobs";
 import { addOutboxListeners } from "@/store/outboxListeners";
 import { addPrivateDataListeners } from "@/store/privateDataListeners";
 import { addPushListeners } from "@/store/pushListeners";
+import { addPushTokenListeners } from "@/store/pushTokenListeners";
 import { addRealtimeListeners } from "@/store/realtimeListeners";
 import { addSessionListeners } from "@/store/sessionListeners";
 import { addSettingsListeners } from "@/store/settingsListeners";
@@ -27,6 +28,7 @@ export function addRootListeners(startListening) {
   addOutboxListeners(startListening);
   addNotificationListeners(startListening);
   addPushListeners(startListening);
+  addPushTokenListeners(startListening);
   addCalendarListeners(startListening);
   addOfflineJobListeners(startListening);
   addUploadListeners(startListening);

@@ -2,6 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 
 import { selectPendingUrl } from "@/store/deepLinkSlice";
 import { jobsApi } from "@/store/jobsApi";
+import { appForegrounded } from "@/store/lifecycleActions";
 import {
   requestNotificationPermission,
   selectNotificationPermission,
@@ -11,10 +12,12 @@ import { threadFocused } from "@/store/visibilitySlice";
 
 import { createFakeNotifications } from "../../dev/fakes/fakeNotifications";
 import { createFakePush } from "../../dev/fakes/fakePush";
+import { throwProblem } from "../fakeApi/responses";
 import { createId } from "../fixtures/ids";
 import { buildJob } from "../fixtures/jobs";
 import { buildMe } from "../fixtures/users";
 import { TEST_PUSH_TOKEN } from "../support/createMessagingServices";
+import { flushPromises } from "../support/flushPromises";
 import { startTestStore } from "../support/startTestStore";
 
 function expectLastRegistration(fakeApi, expectedRequest) {
@@ -38,6 +41,23 @@ describe("the push token", () => {
     await setOnline(true);
 
     await expectLastRegistration(fakeApi, { body: { token: TEST_PUSH_TOKEN } });
+  });
+
+  test.each([
+    ["is not uploaded again on foreground", {}, 1],
+    [
+      "is uploaded again on foreground after a failure",
+      { "PUT /me/push-token": () => throwProblem("internal_error") },
+      2,
+    ],
+  ])("%s", async (_, handlers, expectedCount) => {
+    const { fakeApi, store } = await startTestStore({ handlers });
+    await flushPromises();
+
+    store.dispatch(appForegrounded());
+    await flushPromises();
+
+    expect(fakeApi.getRequests("PUT /me/push-token")).toHaveLength(expectedCount);
   });
 
   test("moves to the session of the next user", async () => {

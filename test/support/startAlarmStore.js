@@ -1,11 +1,5 @@
-import { setImmediate } from "node:timers/promises";
-
+import { flushPromises } from "./flushPromises";
 import { startTestStore } from "./startTestStore";
-
-/** Resolves once the store is idle. The fake API and the fake alarms use no timers. */
-export function flushPromises() {
-  return setImmediate();
-}
 
 /** Starts the store with `calendarItems` on the server and waits for the first reconciliation. */
 export async function startAlarmStore(calendarItems, { state, ...options } = {}) {

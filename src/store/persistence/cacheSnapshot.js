@@ -1,14 +1,11 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 
+import { isOfflineJobQuery } from "@/store/offlineJobs";
+import { countStoredBytes } from "@/store/persistence/countStoredBytes";
+
 /** Leaves room under 1.5 MB for redux-persist's envelope. Android cannot read a row over 2 MB. */
 const MAX_SNAPSHOT_BYTES = 1_450_000;
 const MAX_PERSISTED_PAGE_COUNT = 3;
-const JOB_DETAIL_ENDPOINTS = ["getJob", "getCaseDetails"];
-
-/** Counts the bytes that `value` takes in storage, where redux-persist encodes it as JSON twice. */
-function countStoredBytes(value) {
-  return new TextEncoder().encode(JSON.stringify(JSON.stringify(value))).length;
-}
 
 function truncatePages(data) {
   if (!data?.pageParams) return data;
@@ -46,11 +43,11 @@ function listCandidates({ queries, provided }) {
 }
 
 /** Lower ranks are evicted last: the provinces, the upcoming jobs in order, then all else. */
-function getRetentionRank({ endpointName, originalArgs }, upcomingJobIds) {
-  if (endpointName === "listProvinces") return -1;
-  const isUpcomingJob =
-    JOB_DETAIL_ENDPOINTS.includes(endpointName) && upcomingJobIds.includes(originalArgs);
-  return isUpcomingJob ? upcomingJobIds.indexOf(originalArgs) : upcomingJobIds.length;
+function getRetentionRank(query, upcomingJobIds) {
+  if (query.endpointName === "listProvinces") return -1;
+  return isOfflineJobQuery(query, upcomingJobIds)
+    ? upcomingJobIds.indexOf(query.originalArgs)
+    : upcomingJobIds.length;
 }
 
 /**

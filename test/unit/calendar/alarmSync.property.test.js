@@ -7,7 +7,8 @@ import { jobChanged } from "@/store/realtimeActions";
 
 import { buildCalendarItem } from "../../fixtures/calendar";
 import { TEST_NOW } from "../../support/createTestServices";
-import { flushPromises, startAlarmStore } from "../../support/startAlarmStore";
+import { flushPromises } from "../../support/flushPromises";
+import { startAlarmStore } from "../../support/startAlarmStore";
 
 const MINUTE_MS = 60_000;
 const IOS_NOTIFICATION_LIMIT = 64;

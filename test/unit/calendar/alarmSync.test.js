@@ -14,7 +14,8 @@ import { buildCalendarItem } from "../../fixtures/calendar";
 import { createId } from "../../fixtures/ids";
 import { buildOwnJob } from "../../fixtures/jobs";
 import { buildMe } from "../../fixtures/users";
-import { flushPromises, startAlarmStore } from "../../support/startAlarmStore";
+import { flushPromises } from "../../support/flushPromises";
+import { startAlarmStore } from "../../support/startAlarmStore";
 
 const JOB_ID = createId();
 const CALENDAR_ROUTE = "GET /me/calendar";

@@ -1,12 +1,18 @@
 import { waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import { jobsApi } from "@/store/jobsApi";
 import { appForegrounded } from "@/store/lifecycleActions";
+import { catchUpRequested } from "@/store/realtimeActions";
 import { selectSessionStatus } from "@/store/sessionSlice";
+import { selectUpcomingJobs } from "@/store/upcomingJobsSlice";
 
 import { throwNetworkError, throwProblem, throwTimeout } from "../../fakeApi/responses";
+import { buildCalendarItem } from "../../fixtures/calendar";
 import { buildJob } from "../../fixtures/jobs";
-import { startTestStore } from "../../support/startTestStore";
+import { createDeferred } from "../../support/createDeferred";
+import { flushPromises } from "../../support/flushPromises";
+import { startTestStore, waitForState } from "../../support/startTestStore";
 
 const JOB = buildJob();
 const JOB_ROUTE = "GET /jobs/{id}";
@@ -78,6 +84,37 @@ describe("a subscribed query", () => {
     await waitFor(() => expect(getCachedJob(store).title).toBe("Changed"));
   });
 
+  test.each([
+    ["background", 1],
+    ["inactive", 0],
+  ])("after the app state %s, is refetched %i times", async (appState, expectedCount) => {
+    const { fakeApi } = await startStoreWithCachedJob({ subscribe: true });
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+    const previousCount = fakeApi.getRequests(JOB_ROUTE).length;
+
+    emitAppState(appState);
+    emitAppState("active");
+    await flushPromises();
+
+    expect(fakeApi.getRequests(JOB_ROUTE)).toHaveLength(previousCount + expectedCount);
+  });
+
+  test("is refetched if its request started before the socket connected", async () => {
+    const { store, fakeApi } = await startTestStore({
+      state: { jobs: [{ ...JOB, title: "Changed" }] },
+    });
+    const staleResponse = createDeferred();
+    fakeApi.setHandler(JOB_ROUTE, () => staleResponse.promise);
+    fetchJob(store, { subscribe: true });
+    await flushPromises();
+    fakeApi.resetHandler(JOB_ROUTE);
+
+    store.dispatch(catchUpRequested());
+    staleResponse.resolve(JOB);
+
+    await waitFor(() => expect(getCachedJob(store).title).toBe("Changed"));
+  });
+
   test("is refetched when the connection returns", async () => {
     const { store, fakeApi, setOnline } = await startStoreWithCachedJob({ subscribe: true });
     await setOnline(false);
@@ -121,4 +158,24 @@ describe("the persisted cache", () => {
     expect(byteCount).toBeGreaterThan(1_400_000);
     expect(byteCount).toBeLessThan(1_500_000);
   });
+});
+
+test("upcoming jobs with 3 MB of notes are stored in a row that Android can read", async () => {
+  const noteTexts = Array(50).fill("ş".repeat(500));
+  const calendarItems = Array.from({ length: 60 }, () =>
+    buildCalendarItem({ noteTexts, state: "cancelled" }),
+  );
+  const { store, services, setOnline, restartStore } = await startTestStore({
+    state: { calendarItems },
+  });
+  await waitForState(store, selectUpcomingJobs);
+  await setOnline(false);
+
+  const restoredItems = selectUpcomingJobs((await restartStore()).getState());
+
+  expect(Buffer.byteLength(services.storage.items.get("persist:upcomingJobs"))).toBeLessThan(
+    2_000_000,
+  );
+  expect(restoredItems).toHaveLength(60);
+  expect(restoredItems[0].notes).toHaveLength(50);
 });

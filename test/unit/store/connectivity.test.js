@@ -4,13 +4,13 @@ import { authApi } from "@/store/authApi";
 import { selectIsOnline } from "@/store/connectivitySlice";
 
 import { throwHttpError, throwNetworkError, throwTimeout } from "../../fakeApi/responses";
+import { flushPromises } from "../../support/flushPromises";
 import { startTestStore } from "../../support/startTestStore";
 
 const ROUTE = "DELETE /auth/other-sessions";
 
 const sendRequest = (store) => store.dispatch(authApi.endpoints.deleteOtherSessions.initiate());
 const isOnline = (store) => selectIsOnline(store.getState());
-const flushPromises = () => new Promise(setImmediate);
 
 test("a request fails without being sent while the phone has no network", async () => {
   const { store, services, fakeApi } = await startTestStore();
