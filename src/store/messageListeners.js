@@ -8,7 +8,12 @@ import {
 } from "@/store/messageCache";
 import { messagesApi, selectListedThreads } from "@/store/messagesApi";
 import { patchQuery, refetchQuery } from "@/store/queryUpdates";
-import { catchUpRequested, messageReceived, readReceiptReceived } from "@/store/realtimeActions";
+import {
+  catchUpRequested,
+  jobChanged,
+  messageReceived,
+  readReceiptReceived,
+} from "@/store/realtimeActions";
 import { selectUserId } from "@/store/sessionSlice";
 import { selectVisibleThreadId } from "@/store/visibilitySlice";
 
@@ -82,12 +87,20 @@ async function catchUpOnThreads(action, listenerApi) {
   }
 }
 
+/** A listed thread embeds the summary of its job. */
+async function refreshThreadsOfJob({ payload: { jobId } }, listenerApi) {
+  const threads = selectListedThreads(listenerApi.getState());
+  if (threads.some((thread) => thread.jobId === jobId))
+    await refetchQuery(listenerApi, listThreads);
+}
+
 /** Keeps the cached threads and messages current. */
 export function addMessageListeners(startListening) {
   startListening({ actionCreator: messageReceived, effect: updateMessages });
   startListening({ actionCreator: messageReceived, effect: updateThreadList });
   startListening({ actionCreator: readReceiptReceived, effect: applyReadReceipt });
   startListening({ actionCreator: catchUpRequested, effect: catchUpOnThreads });
+  startListening({ actionCreator: jobChanged, effect: refreshThreadsOfJob });
   startListening({
     matcher: markThreadRead.matchFulfilled,
     effect: ({ meta }, listenerApi) => applyOwnReadSequence(listenerApi, meta.arg.originalArgs),

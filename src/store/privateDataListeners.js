@@ -12,7 +12,7 @@ import { canReadPrivateData, isFormerAssignee } from "@/utils/assignments";
 const PRIVATE_ENDPOINT_NAMES = ["getCaseDetails", "listAttachments"];
 const { getJob } = jobsApi.endpoints;
 
-/** Returns the jobs that have private data on this device and whose assignment can still end. */
+/** Returns the jobs that have private data on this device and whose assignment may have ended. */
 function selectRevocableJobIds(state) {
   const privateJobIds = [
     ...PRIVATE_ENDPOINT_NAMES.flatMap((name) => api.util.selectCachedArgsForQuery(state, name)),
@@ -22,8 +22,8 @@ function selectRevocableJobIds(state) {
 
   return [...jobIds].filter((jobId) => {
     const job = getJob.select(jobId)(state).data;
-    if (!job) return privateJobIds.includes(jobId);
-    return job.role === "assignee" && job.status !== "completed" && canReadPrivateData(job);
+    if (!job || !canReadPrivateData(job)) return privateJobIds.includes(jobId);
+    return job.role === "assignee" && job.status !== "completed";
   });
 }
 

@@ -135,3 +135,12 @@ test("keeps no thread or message after sign-out", async () => {
   expect(getCachedThreads()).toEqual([]);
   expect(getCachedSequences()).toBeUndefined();
 });
+
+test("updates the job summary in the thread list after a job event", async () => {
+  const { fakeApi, socketServer, thread, getCachedThreads } = await startWithCachedThread();
+  fakeApi.state.threads = [{ ...thread, job: { ...thread.job, title: "Changed" } }];
+
+  socketServer.emit("job:changed", { jobId: thread.jobId });
+
+  await waitFor(() => expect(getCachedThreads()[0].job.title).toBe("Changed"));
+});

@@ -72,6 +72,20 @@ test.each([
   },
 );
 
+test("removes private data on reconnection if only a mutation reported the end", async () => {
+  const job = buildTakenJob();
+  const { store, fakeApi, getStoredPrivateValues, waitForEviction } =
+    await startWithPrivateData(job);
+  const endedJob = buildTakenJob({ id: job.id, status: "cancelled" });
+  fakeApi.state.jobs = [endedJob];
+  store.dispatch(jobsApi.util.updateQueryData("getJob", job.id, () => endedJob));
+
+  store.dispatch(catchUpRequested());
+  await waitForEviction();
+
+  expect(await getStoredPrivateValues()).toEqual([]);
+});
+
 test("deletes downloaded files when the job is no longer visible", async () => {
   const job = buildTakenJob();
   const { store, fakeApi, services, waitForEviction } = await startWithPrivateData(job);
