@@ -1,22 +1,7 @@
 import { api } from "@/store/api";
+import { fetchAllPages } from "@/store/fetchAllPages";
 import { getMonthRange } from "@/utils/calendarDates";
 import { addDaysToKey, combineDateAndTime, getDateKey } from "@/utils/turkeyTime";
-
-/** Fetches every page of `range`. One failed page fails the whole list, so it is never partial. */
-async function fetchCalendarItems(range, sendRequest) {
-  const items = [];
-  let cursor = null;
-  do {
-    const { data, error } = await sendRequest({
-      url: "/me/calendar",
-      params: { ...range, cursor },
-    });
-    if (error) return { error };
-    items.push(...data.items);
-    cursor = data.nextCursor;
-  } while (cursor);
-  return { data: items };
-}
 
 /** The range starts yesterday, because a job that started then can still be in progress. */
 function getUpcomingRange(now) {
@@ -31,13 +16,13 @@ export const calendarApi = api.injectEndpoints({
   endpoints: (build) => ({
     listUpcomingJobs: build.query({
       queryFn: (queryArg, { extra: { clock } }, options, sendRequest) =>
-        fetchCalendarItems(getUpcomingRange(clock.now()), sendRequest),
+        fetchAllPages(sendRequest, "/me/calendar", getUpcomingRange(clock.now())),
       // upcomingJobsSlice persists the result.
       providesTags: ["Calendar", "Transient"],
     }),
     listMonthItems: build.query({
       queryFn: (monthKey, queryApi, options, sendRequest) =>
-        fetchCalendarItems(getMonthRange(monthKey), sendRequest),
+        fetchAllPages(sendRequest, "/me/calendar", getMonthRange(monthKey)),
       providesTags: ["Calendar"],
     }),
     getCalendarItem: build.query({

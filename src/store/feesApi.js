@@ -1,25 +1,11 @@
 import { api, cursorPagingOptions } from "@/store/api";
+import { fetchAllPages } from "@/store/fetchAllPages";
 
 const EXPORT_PAGE_SIZE = 100;
 
 /** Gives each fee the `id` by which lists identify their items. */
 function addFeeIds(page) {
   return { ...page, items: page.items.map((fee) => ({ ...fee, id: fee.assignmentId })) };
-}
-
-async function fetchAllFees(argument, queryApi, extraOptions, sendRequest) {
-  const fees = [];
-  let cursor = null;
-  do {
-    const { data: page, error } = await sendRequest({
-      url: "/me/fees",
-      params: { cursor, limit: EXPORT_PAGE_SIZE },
-    });
-    if (error) return { error };
-    fees.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return { data: fees };
 }
 
 const feesApi = api.injectEndpoints({
@@ -38,7 +24,10 @@ const feesApi = api.injectEndpoints({
       providesTags: ["Fee"],
     }),
     // A mutation, so that the unbounded result is neither cached nor persisted.
-    fetchAllFees: build.mutation({ queryFn: fetchAllFees }),
+    fetchAllFees: build.mutation({
+      queryFn: (queryArg, queryApi, options, sendRequest) =>
+        fetchAllPages(sendRequest, "/me/fees", { limit: EXPORT_PAGE_SIZE }),
+    }),
     updatePayment: build.mutation({
       query: ({ assignmentId, isSettled }) => ({
         method: "PUT",
