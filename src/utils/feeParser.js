@@ -1,4 +1,6 @@
-const CURRENCY_PATTERN = /^(?:₺|TL|TRY)\s*|\s*(?:₺|TL\.?|TRY)$/gi;
+const CURRENCY_PATTERN = /^(?:₺|TL|TRY)\s*|\s*(?:₺|TL\.?|TRY|l[iİ]ra)$/gi;
+/** Petitions and receipts close an amount with a dash: "2.500.-TL" or "2.500,00-TL". */
+const CLOSING_DASH_PATTERN = /[.,]?-$/;
 const KURUS_PATTERN = /^(.+)([.,])(\d{1,2})$/;
 const LIRA_PATTERN = /^(?:\d+|[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*)$/;
 
@@ -10,7 +12,11 @@ const LIRA_PATTERN = /^(?:\d+|[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*)$/;
  * @returns {number | null} The amount in kuruş, or null if `text` is empty or ambiguous.
  */
 export function parseFee(text) {
-  const amountText = text.trim().replace(/\s+/g, " ").replace(CURRENCY_PATTERN, "");
+  const amountText = text
+    .trim()
+    .replace(/\s+/g, " ")
+    .replace(CURRENCY_PATTERN, "")
+    .replace(CLOSING_DASH_PATTERN, "");
   const [, liraText = amountText, decimalSeparator, kurusText = ""] =
     KURUS_PATTERN.exec(amountText) ?? [];
 

@@ -5,6 +5,7 @@ import { buildTextSchema } from "@/utils/textSchema";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
+const CODE_PATTERN = /(?<!\d)\d{3}[\s-]?\d{3}(?!\d)/;
 const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/;
 
 /** A Turkish keyboard capitalises "i" as "İ", which `toLowerCase` turns into two code points. */
@@ -28,5 +29,6 @@ export function buildEmailFormSchema(t) {
 
 /** Returns the digits of a typed or pasted code, such as "012 345" or "Your code: 012345". */
 export function extractSignInCode(text) {
-  return text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
+  const codeText = CODE_PATTERN.exec(text)?.[0] ?? text;
+  return codeText.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
 }

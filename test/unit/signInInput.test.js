@@ -17,9 +17,12 @@ test.each(["", "info", "info@example", "ınfo@example.com", "a@example.com, b@ex
   },
 );
 
-test.each(["012345", "012 345", "012-345", "Your code: 012345. Valid for 10 minutes."])(
-  "%p is the code 012345",
-  (text) => {
-    expect(extractSignInCode(text)).toBe("012345");
-  },
-);
+test.each([
+  "012345",
+  "012 345",
+  "012-345",
+  "[11.01.2027 09:41] Kod: 012345",
+  "Your code: 012345. Valid for 10 minutes.",
+])("%p is the code 012345", (text) => {
+  expect(extractSignInCode(text)).toBe("012345");
+});

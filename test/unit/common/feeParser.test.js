@@ -17,6 +17,11 @@ test.each([
   "2500 TL",
   "2500tl",
   " 2500 ₺ ",
+  "2500 lira",
+  "2500 LİRA",
+  "2.500.-TL",
+  "2.500,00-TL",
+  "2.500,- TL",
 ])("parses %j as 250000 kuruş", (text) => {
   expect(parseFee(text)).toBe(250_000);
 });
