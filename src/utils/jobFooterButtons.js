@@ -9,12 +9,14 @@ const PRIMARY_ACTIONS = [
   "message",
 ];
 const SECONDARY_ACTIONS = ["mark-done", "reject-completion", "withdraw", "postAgain"];
+/** The server still allows these after "Not done", when the assignee has already attended. */
+const ATTENDANCE_ACTIONS = ["acknowledge", "check-in"];
 
 /** Adds the actions that only open another screen to those that the server allows. */
-function getAvailableActions({ allowedActions, role, status }) {
+function getAvailableActions({ allowedActions, assignment, role, status }) {
   const isOver = status === "completed" || status === "cancelled";
   return [
-    ...allowedActions,
+    ...allowedActions.filter((name) => !assignment?.report || !ATTENDANCE_ACTIONS.includes(name)),
     ...(role === "applicant" ? ["message"] : []),
     ...(role === "owner" && isOver ? ["postAgain"] : []),
   ];

@@ -39,3 +39,14 @@ test("makes editing the primary action of an expired job", () => {
 
   expect(getFooterButtons(job)).toContainEqual({ name: "edit", variant: "primary" });
 });
+
+test("offers only Mark done to an assignee whose claim was rejected", () => {
+  const job = {
+    role: "assignee",
+    status: "assigned",
+    assignment: { report: { summary: "Adjourned." } },
+    allowedActions: ["acknowledge", "check-in", "mark-done"],
+  };
+
+  expect(getFooterButtons(job)).toEqual([{ name: "mark-done", variant: "primary" }]);
+});
