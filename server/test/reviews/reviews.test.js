@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { createCompletedJob } from "../support/jobFactories.js";
 import { fetchAllPages } from "../support/paging.js";
 import { clock } from "../support/testServer.js";
-import { createUser } from "../support/userFactories.js";
+import { createUser, suspendUser } from "../support/userFactories.js";
 
 /** Completes a job and lets its owner review the assignee. */
 async function createReview({ assignee, stars = 5, comment } = {}) {
@@ -83,4 +83,27 @@ test("pages through received reviews, newest first", async () => {
   const reviews = await fetchAllPages(assignee, `/users/${assignee.id}/reviews`, { limit: 1 });
 
   expect(reviews.map(({ comment }) => comment)).toEqual(["Second", "First"]);
+});
+
+test.each([
+  ["has blocked the viewer", (user, viewer) => user.put(`/me/blocks/${viewer.id}`).expect(204)],
+  ["is suspended", (user) => suspendUser(user)],
+  ["is deleted", (user) => user.delete("/me").expect(204)],
+])("hides the reviews of a user who %s", async (_description, hideUser) => {
+  const { assignee } = await createReview();
+  const viewer = await createUser();
+  await hideUser(assignee, viewer);
+
+  const response = await viewer.get(`/users/${assignee.id}/reviews`);
+
+  expect(response.body.code).toBe("not_found");
+});
+
+test("lists the reviews of a user whom the viewer has blocked", async () => {
+  const { owner, assignee, review } = await createReview();
+  await owner.put(`/me/blocks/${assignee.id}`).expect(204);
+
+  const response = await owner.get(`/users/${assignee.id}/reviews`);
+
+  expect(response.body.items).toMatchObject([{ id: review.id }]);
 });

@@ -1,5 +1,6 @@
 import { Router } from "express";
 import { getJobTarget } from "../jobs/jobTarget.js";
+import { getUserDetail } from "../users/userQueries.js";
 import { listReceivedReviews } from "./reviewQueries.js";
 import { editReview, rateJob } from "./reviewService.js";
 
@@ -15,8 +16,9 @@ export function createReviewRouter({ pool, clock }) {
     response.json(await editReview(pool, target, body));
   });
 
-  router.get("/users/:id/reviews", async ({ params, query }, response) => {
-    response.json(await listReceivedReviews(pool, { ...query, targetId: params.id }));
+  router.get("/users/:id/reviews", async ({ params, user, query }, response) => {
+    const target = await getUserDetail(pool, { viewerId: user.id, userId: params.id });
+    response.json(await listReceivedReviews(pool, { ...query, targetId: target.id }));
   });
 
   return router;

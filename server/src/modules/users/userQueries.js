@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 import { queryRow, queryRows } from "../../db/query.js";
+import { ApiError } from "../../http/apiError.js";
 import { buildVisibilitySql } from "../safety/visibility.js";
 import { buildUserProfileSql } from "./userFragments.js";
 
@@ -18,10 +19,12 @@ export async function findOwnProfile(database, userId) {
 }
 
 /**
- * Returns the `UserDetail` of `userId`, or undefined if `viewerId` may not see it. A user whom the
- * viewer has blocked is still returned, so that the viewer can unblock them.
+ * Returns the `UserDetail` of `userId`. A user whom the viewer has blocked is still returned, so
+ * that the viewer can unblock them.
+ *
+ * @throws {ApiError} `not_found` if `viewerId` may not see `userId`.
  */
-export async function findUserDetail(database, { viewerId, userId }) {
+export async function getUserDetail(database, { viewerId, userId }) {
   const isBlocked = sql`EXISTS (
     SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = ${userId}
   )`;
@@ -38,7 +41,7 @@ export async function findUserDetail(database, { viewerId, userId }) {
       WHERE id = ${userId} AND full_name IS NOT NULL
         AND (${buildVisibilitySql(viewerId, "users")} OR ${isBlocked})`,
   );
-  if (!row) return undefined;
+  if (!row) throw new ApiError("not_found");
 
   const { profile, ...relationship } = row;
   return { ...profile, ...relationship };

@@ -1,7 +1,6 @@
 import { Router } from "express";
-import { ApiError } from "../../http/apiError.js";
 import { normalizeProfile } from "./profileRules.js";
-import { findOwnProfile, findUserDetail, updateProfile } from "./userQueries.js";
+import { findOwnProfile, getUserDetail, updateProfile } from "./userQueries.js";
 
 export function createUserRouter({ pool }) {
   const router = Router();
@@ -16,9 +15,7 @@ export function createUserRouter({ pool }) {
   });
 
   router.get("/users/:id", async ({ user, params }, response) => {
-    const detail = await findUserDetail(pool, { viewerId: user.id, userId: params.id });
-    if (!detail) throw new ApiError("not_found");
-    response.json(detail);
+    response.json(await getUserDetail(pool, { viewerId: user.id, userId: params.id }));
   });
 
   return router;
