@@ -2,6 +2,7 @@ import sql from "sql-template-tag";
 import { queryRows } from "../../db/query.js";
 import { runInTransaction } from "../../db/transaction.js";
 import { releaseJobsOfUser } from "../jobs/jobReleaseService.js";
+import { lockUsersExclusively } from "../users/userLocks.js";
 
 /** The row stays, without personal fields, for the jobs, reviews and threads that refer to it. */
 async function anonymizeUser(client, { userId, now }) {
@@ -39,7 +40,7 @@ function buildErasureStatements(userId) {
 export async function deleteAccount({ pool, clock, realtime }, userId) {
   await runInTransaction(pool, async (client) => {
     const now = clock.now();
-    // First, because its row lock waits for transactions that are adding rows for this user.
+    await lockUsersExclusively(client, [userId]);
     await anonymizeUser(client, { userId, now });
     await releaseJobsOfUser(client, { userId, now });
     for (const statement of buildErasureStatements(userId)) await queryRows(client, statement);

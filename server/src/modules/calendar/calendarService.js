@@ -2,6 +2,7 @@ import { subMinutes } from "date-fns/subMinutes";
 import { runInTransaction } from "../../db/transaction.js";
 import { ApiError } from "../../http/apiError.js";
 import { lockJobRow } from "../jobs/jobQueries.js";
+import { lockActingUser } from "../users/userLocks.js";
 import { insertAlarm } from "./alarmQueries.js";
 import { findCalendarItem } from "./calendarQueries.js";
 import { upsertNote } from "./noteQueries.js";
@@ -17,6 +18,7 @@ export async function getCalendarItem(database, target) {
 }
 
 async function lockCalendarItem(client, target) {
+  await lockActingUser(client, target.userId);
   await lockJobRow(client, target.jobId);
   return getCalendarItem(client, target);
 }

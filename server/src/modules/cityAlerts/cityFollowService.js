@@ -1,6 +1,7 @@
 import { runInTransaction } from "../../db/transaction.js";
 import { createFieldError } from "../../http/apiError.js";
 import { assertCity, assertDistrict } from "../provinces/provinces.js";
+import { lockActingUser } from "../users/userLocks.js";
 import {
   getCityFollows,
   replaceCityFollows,
@@ -23,7 +24,8 @@ function normalizeFollows(cities) {
 export function saveCityFollows({ pool, clock }, { userId, cities, alertsEnabled }) {
   const follows = normalizeFollows(cities);
   return runInTransaction(pool, async (client) => {
-    // Runs first because its row lock serializes concurrent saves.
+    await lockActingUser(client, userId);
+    // Precedes the replacement because its row lock serializes concurrent saves.
     await updateCityAlertsEnabled(client, { userId, alertsEnabled });
     await replaceCityFollows(client, { userId, follows, now: clock.now() });
     return getCityFollows(client, userId);

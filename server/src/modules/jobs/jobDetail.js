@@ -1,5 +1,6 @@
 import { ApiError } from "../../http/apiError.js";
 import { isJobOnCalendar } from "../calendar/calendarQueries.js";
+import { lockActingUser } from "../users/userLocks.js";
 import { findLatestAssignment } from "./assignmentDetailQueries.js";
 import { findScheduleHint, findVisibleJob } from "./jobDetailQueries.js";
 import { lockJobRow } from "./jobQueries.js";
@@ -24,6 +25,7 @@ export async function getJobState(database, { jobId, userId, now }) {
 
 /** Like `getJobState`, and the state cannot change until the transaction of `client` ends. */
 export async function lockJob(client, { jobId, userId, now }) {
+  await lockActingUser(client, userId);
   await lockJobRow(client, jobId);
   return getJobState(client, { jobId, userId, now });
 }

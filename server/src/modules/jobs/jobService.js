@@ -6,6 +6,7 @@ import { deletePassedAlarms } from "../calendar/alarmQueries.js";
 import { enqueueCityAlerts } from "../cityAlerts/cityAlertTasks.js";
 import { assertCity, assertDistrict } from "../provinces/provinces.js";
 import { consumeUserLimit } from "../safety/userLimits.js";
+import { lockActingUser } from "../users/userLocks.js";
 import { listApplicantIds } from "./applicationQueries.js";
 import { getJobDetail } from "./jobDetail.js";
 import {
@@ -69,6 +70,7 @@ export async function createJob(dependencies, { ownerId, input, idempotencyKey }
   await consumeUserLimit(dependencies, { userId: ownerId, action: "postJob" });
 
   const jobId = await runInTransaction(pool, async (client) => {
+    await lockActingUser(client, ownerId);
     const job = await insertJob(client, { ownerId, fields, idempotencyKey, requestHash, now });
     if (job) {
       await enqueueCityAlerts(client, job.id);

@@ -1,6 +1,7 @@
 import { runInTransaction } from "../../db/transaction.js";
 import { ApiError, createFieldError } from "../../http/apiError.js";
 import { releaseJobsBetweenUsers } from "../jobs/jobReleaseService.js";
+import { lockUsersExclusively } from "../users/userLocks.js";
 import { findReportedUserId, markReviewReported, upsertAbuseReport } from "./abuseReportQueries.js";
 import { upsertBlock } from "./blockQueries.js";
 import { consumeUserLimit } from "./userLimits.js";
@@ -11,6 +12,7 @@ export async function blockUser({ pool, clock }, { blockerId, blockedId }) {
 
   await runInTransaction(pool, async (client) => {
     const now = clock.now();
+    await lockUsersExclusively(client, [blockerId, blockedId]);
     const isStored = await upsertBlock(client, { blockerId, blockedId, now });
     if (!isStored) throw new ApiError("not_found");
     await releaseJobsBetweenUsers(client, { userId: blockerId, otherUserId: blockedId, now });
