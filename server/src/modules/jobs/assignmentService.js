@@ -1,5 +1,6 @@
 import { createFieldError } from "../../http/apiError.js";
 import { deleteJobAlarms } from "../calendar/alarmQueries.js";
+import { canSeeUser } from "../safety/visibility.js";
 import {
   listApplicantIds,
   markApplicationWithdrawn,
@@ -35,10 +36,16 @@ export async function markJobDone(client, transition, input) {
   await applyJobTransition(client, { ...transition, data: { isEarly: now < job.startAt } });
 }
 
+/** Resumes the assignment, or ends it if either party has blocked the other since the claim. */
 export async function rejectCompletion(client, transition, input) {
+  const { job } = transition;
   const note = input.note.trim();
-  await recordCompletionRejection(client, { jobId: transition.job.id, note });
+  await recordCompletionRejection(client, { jobId: job.id, note });
   await applyJobTransition(client, { ...transition, note });
+
+  if (!(await canSeeUser(client, job.ownerId, job.assigneeId))) {
+    await unassignJob(client, { ...transition, action: "unassign" }, { reason: "other" });
+  }
 }
 
 /** Reopens the job and, unless it has expired, tells the rejected applicants. */

@@ -2,16 +2,37 @@ import sql, { empty } from "sql-template-tag";
 import { queryRow, queryRows } from "../../db/query.js";
 import { createPage, decodeCursor } from "../../http/pagination.js";
 import { buildJobSummarySql } from "../jobs/jobFragments.js";
+import { buildVisibilitySql } from "../safety/visibility.js";
 import { buildUserSummarySql } from "../users/userFragments.js";
 
 const MAX_UNREAD_COUNT = 100;
 
+// What two users can still cause after a block, except a change of status, which both must learn.
+const BLOCKABLE_TYPES = ["attachment_added", "fee_paid", "fee_received", "review_received"];
+
+/** Returns the ids of the notified users: `userIds` without the deleted and the blocked ones. */
 export async function insertNotifications(database, { userIds, type, jobId, actorId, data, now }) {
-  await queryRows(
+  const rows = await queryRows(
     database,
     sql`
       INSERT INTO notifications (user_id, type, job_id, actor_id, data, created_at)
-      SELECT unnest(${userIds}::uuid[]), ${type}, ${jobId}, ${actorId}, ${data}, ${now}`,
+      SELECT id, ${type}, ${jobId}, ${actorId}, ${data}, ${now} FROM users
+      WHERE id = ANY(${userIds}) AND deleted_at IS NULL
+        ${BLOCKABLE_TYPES.includes(type) ? sql`AND ${buildVisibilitySql(actorId, "users")}` : empty}
+      RETURNING user_id AS "userId"`,
+  );
+  return rows.map((row) => row.userId);
+}
+
+/** Returns the newest notification of `userId`, or undefined. */
+export function findLatestNotification(database, userId) {
+  return queryRow(
+    database,
+    sql`
+      SELECT type, job_id AS "jobId", created_at AS "createdAt" FROM notifications
+      WHERE user_id = ${userId}
+      ORDER BY sequence_number DESC
+      LIMIT 1`,
   );
 }
 

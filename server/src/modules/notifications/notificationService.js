@@ -9,13 +9,11 @@ import { insertNotifications } from "./notificationQueries.js";
  * @param {string} [notification.actorId] Omitted when the server acted.
  * @param {boolean} [notification.sendsMail] Adds mail to the socket event and the push.
  */
-export async function notifyUsers(
-  client,
-  { userIds, type, jobId, actorId, data = {}, sendsMail = false, now },
-) {
+export async function notifyUsers(client, { data = {}, sendsMail = false, ...notification }) {
+  const { type, jobId } = notification;
+  const userIds = await insertNotifications(client, { ...notification, data });
   if (userIds.length === 0) return;
 
-  await insertNotifications(client, { userIds, type, jobId, actorId, data, now });
   await enqueueTask(client, "emitNotification", { userIds, type, jobId });
   await enqueueTask(client, "pushNotification", { userIds, type, jobId });
   if (!sendsMail) return;
