@@ -1,8 +1,14 @@
 import { zipSync } from "fflate";
 import { describe, expect, test } from "vitest";
 import { createAttachment, PDF_CONTENT, uploadAttachment } from "../support/attachmentFactories.js";
-import { createAssignedJob, createCompletedJob, createOpenJob } from "../support/jobFactories.js";
+import {
+  createAssignedJob,
+  createCompletedJob,
+  createOpenJob,
+  fetchNotificationTypes,
+} from "../support/jobFactories.js";
 import { fetchAllPages } from "../support/paging.js";
+import { clock } from "../support/testServer.js";
 
 const TEN_MEGABYTES = 10 * 1024 * 1024;
 const JPEG_CONTENT = Buffer.from("ffd8ffe000104a46494600010100000100010000ffd9", "hex");
@@ -143,4 +149,18 @@ describe("deleting the assignee's upload", () => {
 
     expect(response.status).toBe(expectedStatus);
   });
+});
+
+test.each([
+  [4, 1],
+  [5, 2],
+])("two uploads %i minutes apart give %i notification(s)", async (minutes, expectedCount) => {
+  const { owner, assignee, job } = await createAssignedJob();
+  await createAttachment(assignee, job, { fileName: "page-1.pdf" });
+  clock.advance({ minutes });
+
+  await createAttachment(assignee, job, { fileName: "page-2.pdf" });
+
+  const types = await fetchNotificationTypes(owner);
+  expect(types.filter((type) => type === "attachment_added")).toHaveLength(expectedCount);
 });

@@ -1,8 +1,10 @@
+import { subMinutes } from "date-fns/subMinutes";
 import { runInTransaction } from "../../db/transaction.js";
 import { ApiError } from "../../http/apiError.js";
 import { assertJobRole, lockJob } from "../jobs/jobDetail.js";
 import { lockJobRow } from "../jobs/jobQueries.js";
 import { enqueueJobChange } from "../jobs/jobRealtime.js";
+import { findLatestNotification } from "../notifications/notificationQueries.js";
 import { notifyUsers } from "../notifications/notificationService.js";
 import {
   deleteAttachmentRow,
@@ -12,6 +14,7 @@ import {
 } from "./attachmentQueries.js";
 
 const MAX_ATTACHMENTS_PER_ASSIGNMENT = 50;
+const NOTIFICATION_INTERVAL_MINUTES = 5;
 
 /** @throws {ApiError} Unless the viewer of `job` is a party to its current assignment. */
 export function assertCanUpload(job) {
@@ -24,6 +27,20 @@ export async function getAttachment(database, { attachmentId, viewerId }) {
   const attachment = await findAttachment(database, { attachmentId, viewerId });
   if (!attachment) throw new ApiError("not_found");
   return attachment;
+}
+
+/** Notifies the other party of `job`, once for consecutive uploads such as a set of photos. */
+async function notifyCounterpart(client, job, { jobId, userId, now }) {
+  const recipientId = job.role === "owner" ? job.assigneeId : job.ownerId;
+  const type = "attachment_added";
+  const latest = await findLatestNotification(client, recipientId);
+  const isRepeat =
+    latest?.type === type &&
+    latest.jobId === jobId &&
+    latest.createdAt > subMinutes(now, NOTIFICATION_INTERVAL_MINUTES);
+  if (isRepeat) return;
+
+  await notifyUsers(client, { userIds: [recipientId], type, jobId, actorId: userId, now });
 }
 
 /** Stores `file` in the current assignment. A retried upload returns the first attachment. */
@@ -41,8 +58,7 @@ export function addAttachment(pool, target, { kind, file }) {
       }
       attachment = await insertAttachment(client, upload);
 
-      const userIds = [job.role === "owner" ? job.assigneeId : job.ownerId];
-      await notifyUsers(client, { userIds, type: "attachment_added", jobId, actorId: userId, now });
+      await notifyCounterpart(client, job, target);
       await enqueueJobChange(client, jobId);
     }
     return getAttachment(client, { attachmentId: attachment.id, viewerId: userId });
