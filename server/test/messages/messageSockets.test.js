@@ -1,7 +1,8 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { createJobWithApplications } from "../support/jobFactories.js";
 import { buildMessageInput, createJobThread, createMessage } from "../support/messageFactories.js";
 import { connectSocket, recordEvents, waitForEvent } from "../support/sockets.js";
+import { runPendingTasks } from "../support/tasks.js";
 import { config, dependencies } from "../support/testServer.js";
 import { createSession, createUser } from "../support/userFactories.js";
 
@@ -50,20 +51,6 @@ describe("message:send", () => {
     expect(await delivery).toMatchObject({ threadId: thread.id });
   });
 
-  test("does not deliver a resend again", async () => {
-    const { owner, applicant, thread } = await createJobThread();
-    const ownerSocket = await connectSocket(owner);
-    const applicantSocket = await connectSocket(applicant);
-    const deliveries = recordEvents(applicantSocket, "message:new");
-    const input = buildMessageInput();
-
-    await emitMessage(ownerSocket, thread, input);
-    await emitMessage(ownerSocket, thread, input);
-
-    await flushEvents(applicantSocket, applicant);
-    expect(deliveries).toHaveLength(1);
-  });
-
   test.each([
     ["empty", ""],
     ["blank", " \n "],
@@ -88,6 +75,34 @@ describe("message:send", () => {
     const { error } = await emitMessage(await connectSocket(owner), thread);
 
     expect(error).toMatchObject({ code: "rate_limited", retryAfterSeconds: expect.any(Number) });
+  });
+});
+
+describe("a message whose broadcast is lost", () => {
+  async function sendWithoutBroadcast() {
+    const { owner, applicant, thread } = await createJobThread();
+    const senderSocket = await connectSocket(owner);
+    const delivery = waitForEvent(await connectSocket(applicant), "message:new");
+    const input = buildMessageInput();
+    vi.spyOn(dependencies.realtime, "emitToUsers").mockImplementationOnce(() => {});
+    const { data: message } = await emitMessage(senderSocket, thread, input);
+    return { senderSocket, thread, input, message, delivery };
+  }
+
+  test("is delivered by the sender's resend", async () => {
+    const { senderSocket, thread, input, message, delivery } = await sendWithoutBroadcast();
+
+    await emitMessage(senderSocket, thread, input);
+
+    expect(await delivery).toEqual(message);
+  });
+
+  test("is delivered by its queued task", async () => {
+    const { message, delivery } = await sendWithoutBroadcast();
+
+    await runPendingTasks();
+
+    expect(await delivery).toEqual(message);
   });
 });
 

@@ -57,17 +57,17 @@ export function insertMessage(
   );
 }
 
-/** Returns the name of the other member if `recipientId` has unread messages and may see them. */
-export async function findUnreadSenderName(database, { threadId, recipientId }) {
-  const sender = await queryRow(
+/** Returns undefined unless `recipientId` has unread messages and may see their sender. */
+export function findUnreadThread(database, { threadId, recipientId }) {
+  return queryRow(
     database,
     sql`
-      SELECT users.full_name AS "fullName"
+      SELECT threads.id, threads.last_sequence AS "lastSequence", users.full_name AS "senderName"
       FROM thread_members own
+      JOIN threads ON threads.id = own.thread_id
       JOIN thread_members other ON other.thread_id = own.thread_id AND other.user_id <> own.user_id
       JOIN users ON users.id = other.user_id
       WHERE own.thread_id = ${threadId} AND own.user_id = ${recipientId} AND own.unread_count > 0
         AND ${buildVisibilitySql(recipientId, "users")}`,
   );
-  return sender?.fullName;
 }
