@@ -1,11 +1,17 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { TAB_SCREENS } from "@/app/navigation/tabScreens";
 import NavigationBarSurface from "@/components/common/NavigationBarSurface";
 import TabButton from "@/components/navigation/TabButton";
 import { useActivePresence } from "@/hooks/useActivePresence";
 import { useUnreadCounts } from "@/hooks/useUnreadCounts";
+
+// iOS has no trait for "tablist". With "tabbar", VoiceOver announces the children as tabs.
+const ROLE_PROPS = Platform.select({
+  ios: { accessibilityRole: "tabbar" },
+  default: { role: "tablist" },
+});
 
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
@@ -27,7 +33,7 @@ export default function TabBar({ state, navigation, insets }) {
 
   return (
     <NavigationBarSurface>
-      <View role="tablist" className="flex-row px-1" style={{ paddingBottom: insets.bottom }}>
+      <View {...ROLE_PROPS} className="flex-row px-1" style={{ paddingBottom: insets.bottom }}>
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}

@@ -7,7 +7,7 @@ import { deepLinkHandled, selectPendingUrl } from "@/store/deepLinkSlice";
 function openRoute(stackNavigation, { name, params, isTab }) {
   const topRoute = stackNavigation.getState().routes.at(-1);
   if (isTab) {
-    stackNavigation.popTo("Tabs", { screen: name });
+    stackNavigation.popTo("Tabs", { screen: name, params });
   } else if (topRoute.name !== name || !shallowEqual(topRoute.params, params)) {
     stackNavigation.push(name, params);
   }

@@ -7,6 +7,7 @@ import { SIGN_IN_CODE } from "../../fakeApi/accountHandlers";
 import { throwProblem } from "../../fakeApi/responses";
 import { buildJob } from "../../fixtures/jobs";
 import { buildUserProfile } from "../../fixtures/users";
+import { buildVenue } from "../../fixtures/venues";
 import { renderApp } from "../../support/renderApp";
 
 const COLLEAGUE = buildUserProfile();
@@ -77,6 +78,14 @@ describe("a deep link", () => {
     await openUrl(services, "yerime://profile");
 
     expect(await screen.findByRole("tab", { name: "Profile" })).toBeSelected();
+  });
+
+  test("to a venue selects it on the Map tab", async () => {
+    const venue = buildVenue();
+
+    await renderApp({ url: `yerime://map/${venue.id}`, state: { venues: [venue] } });
+
+    expect(await screen.findByRole("heading", { name: venue.name })).toBeOnTheScreen();
   });
 });
 
