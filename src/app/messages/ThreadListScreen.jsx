@@ -1,4 +1,5 @@
-import { useCallback } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -33,6 +34,8 @@ export default function ThreadListScreen({ navigation }) {
   const outboxMessages = useSelector(selectOutboxMessages);
   const query = useListThreadsInfiniteQuery();
   const threads = usePagedItems(query);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const handleThreadPress = useCallback(
     (threadId) => navigation.navigate("Thread", { threadId }),
@@ -54,6 +57,7 @@ export default function ThreadListScreen({ navigation }) {
     <Screen variant="surface">
       <AppBar variant="large" title={t("messages.title")} />
       <PagedList
+        ref={listRef}
         query={query}
         items={threads}
         renderItem={renderThread}

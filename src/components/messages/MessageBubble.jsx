@@ -30,8 +30,6 @@ const VARIANTS = {
   },
 };
 
-const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
-
 /** `status` is a key of `VARIANTS`. A screen reader's activation also calls `onLongPress`. */
 export default function MessageBubble({ senderName, text, sentAt, status, onLongPress }) {
   const { t } = useTranslation();
@@ -44,9 +42,10 @@ export default function MessageBubble({ senderName, text, sentAt, status, onLong
     <Pressable
       role="button"
       aria-label={[`${senderName}: ${text}`, time, statusLabel].filter(Boolean).join(", ")}
-      accessibilityHint={t("messages.thread.messageActions")}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={[{ name: "activate", label: t("messages.thread.messageActions") }]}
       onAccessibilityAction={onLongPress}
+      // VoiceOver's double tap does not send the "activate" action.
+      onAccessibilityTap={onLongPress}
       onLongPress={onLongPress}
       className={`max-w-[82%] rounded-[18px] px-3.5 pb-2 pt-2.5 active:opacity-80 ${className}`}
     >

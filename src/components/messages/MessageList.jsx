@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import MessageHistoryStatus from "@/components/messages/MessageHistoryStatus";
 import MessageRow from "@/components/messages/MessageRow";
-import { GAP } from "@/styles/spacing";
+import { GAP, getKeyboardOverlap } from "@/styles/spacing";
 
 const FILL_STYLE = { flexGrow: 1 };
 
@@ -15,7 +15,7 @@ disableMaintenanceNotice();
  * the remaining props are those of MessageRow.
  */
 export default function MessageList({ ref, query, messages, footer, ...rowProps }) {
-  const footerPadding = Math.max(useSafeAreaInsets().bottom, GAP);
+  const keyboardOverlap = getKeyboardOverlap(useSafeAreaInsets());
 
   // `user` is a new object after every change, and would re-render each row.
   function renderMessage({ currentMessage: { user, ...message } }) {
@@ -26,7 +26,7 @@ export default function MessageList({ ref, query, messages, footer, ...rowProps 
     return (
       <View
         className="border-t border-outline bg-surface px-4 pt-3"
-        style={{ paddingBottom: footerPadding }}
+        style={{ paddingBottom: GAP + keyboardOverlap }}
       >
         {footer}
       </View>
@@ -45,10 +45,9 @@ export default function MessageList({ ref, query, messages, footer, ...rowProps 
       renderInputToolbar={renderFooter}
       isDayAnimationEnabled={false}
       disableKeyboardProvider
-      // The keyboard covers the bottom inset, so the footer needs only its own padding above it.
       keyboardAvoidingViewProps={{
         automaticOffset: true,
-        keyboardVerticalOffset: GAP - footerPadding,
+        keyboardVerticalOffset: -keyboardOverlap,
       }}
       listProps={{
         // The list is inverted, so its footer is at the top.

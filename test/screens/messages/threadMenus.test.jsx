@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { buildMessage, buildOwnMessage, buildThread } from "../../fixtures/messages";
 import { renderThread } from "./renderThread";
@@ -33,6 +33,18 @@ test("offers no report of the user's own message", async () => {
   await screen.findByRole("heading", { name: "Message options" });
   expect(screen.queryByRole("button", { name: "Report message" })).toBeNull();
 });
+
+test.each(["accessibilityTap", "accessibilityAction"])(
+  "a screen reader's %s event opens the menu of a message",
+  async (eventName) => {
+    const thread = buildThread();
+    await renderThread(thread, { messages: [buildMessage(thread)] });
+
+    await fireEventAsync(await screen.findByRole("button", { name: /Message 1/ }), eventName);
+
+    expect(await screen.findByRole("heading", { name: "Message options" })).toBeOnTheScreen();
+  },
+);
 
 test("copies the text of a message", async () => {
   const thread = buildThread();
