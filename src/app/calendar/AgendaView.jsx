@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -34,6 +35,7 @@ export default function AgendaView({ onItemPress, onBrowseJobs }) {
     () => query.currentData && buildRows(query.currentData, todayKey),
     [query.currentData, todayKey],
   );
+  useScrollToTop(listRef);
 
   function renderRow({ item: row }) {
     if (row.type === "heading") return <DayHeading dateKey={row.id} items={row.items} />;

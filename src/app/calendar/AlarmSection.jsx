@@ -31,14 +31,28 @@ export default function AlarmSection({ item }) {
   const now = useNow();
   const reminderMinutes = useSelector(selectDefaultReminderMinutes);
 
-  const alarms = item.alarms
-    .filter(({ minutesBefore }) => isAlarmPending(item, minutesBefore, now))
-    .sort((first, second) => second.minutesBefore - first.minutesBefore);
-  const usedOffsets = alarms.map(({ minutesBefore }) => minutesBefore);
-  const hasReminder =
-    isAlarmPending(item, reminderMinutes, now) && !usedOffsets.includes(reminderMinutes);
+  const alarms = item.alarms.filter(({ minutesBefore }) =>
+    isAlarmPending(item, minutesBefore, now),
+  );
+  // In firing order. An alarm at the default reminder's offset replaces that reminder.
+  const usedOffsets = [...new Set([reminderMinutes, ...alarms.map((alarm) => alarm.minutesBefore)])]
+    .filter((minutesBefore) => isAlarmPending(item, minutesBefore, now))
+    .sort((first, second) => second - first);
   const unavailableReason = getUnavailableReason(item, alarms.length, now);
   const canRing = isAlarmPending(item, 0, now);
+
+  function renderRow(minutesBefore) {
+    const alarm = alarms.find((candidate) => candidate.minutesBefore === minutesBefore);
+    if (alarm) return <AlarmRow key={alarm.id} item={item} alarm={alarm} />;
+    return (
+      <ListRow
+        key="defaultReminder"
+        icon="notifications-outline"
+        title={getAlarmLabel(minutesBefore)}
+        subtitle={`${formatDateTime(getAlarmTime(item, minutesBefore))} · ${t("calendar.defaultReminder.title")}`}
+      />
+    );
+  }
 
   return (
     <>
@@ -52,16 +66,7 @@ export default function AlarmSection({ item }) {
       />
       {canRing ? <NotificationsDeniedBanner message={t("calendar.alarms.denied")} /> : null}
       <Card variant="list">
-        {hasReminder ? (
-          <ListRow
-            icon="notifications-outline"
-            title={getAlarmLabel(reminderMinutes)}
-            subtitle={`${formatDateTime(getAlarmTime(item, reminderMinutes))} · ${t("calendar.defaultReminder.title")}`}
-          />
-        ) : null}
-        {alarms.map((alarm) => (
-          <AlarmRow key={alarm.id} item={item} alarm={alarm} />
-        ))}
+        {usedOffsets.map(renderRow)}
         {unavailableReason ? (
           <AppText variant="caption" className="py-3.5">
             {t(`calendar.alarms.unavailable.${unavailableReason}`, { max: MAX_ALARM_COUNT })}

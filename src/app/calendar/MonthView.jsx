@@ -2,13 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import EmptyDayCard from "@/app/calendar/EmptyDayCard";
 import NotificationsDeniedBanner from "@/app/notifications/NotificationsDeniedBanner";
 import CalendarItemCard from "@/components/calendar/CalendarItemCard";
 import CalendarSkeleton from "@/components/calendar/CalendarSkeleton";
 import DayHeading from "@/components/calendar/DayHeading";
 import MonthGrid from "@/components/calendar/MonthGrid";
-import Card from "@/components/common/Card";
-import ListRow from "@/components/common/ListRow";
 import PagedList from "@/components/common/PagedList";
 import { useTodayKey } from "@/contexts/CurrentTimeContext";
 import { useCalendarMonth } from "@/hooks/useCalendarMonth";
@@ -37,14 +36,11 @@ export default function MonthView({ onItemPress, onBrowseJobs }) {
       }
       skeleton={<CalendarSkeleton rowCount={2} />}
       emptyState={
-        <Card variant="list">
-          <ListRow
-            icon="calendar-clear-outline"
-            title={t("calendar.month.emptyDay")}
-            subtitle={t("calendar.browseJobs")}
-            onPress={onBrowseJobs}
-          />
-        </Card>
+        <EmptyDayCard
+          dateKey={selectedDateKey}
+          onSelectDate={setSelectedDateKey}
+          onBrowseJobs={onBrowseJobs}
+        />
       }
     />
   );

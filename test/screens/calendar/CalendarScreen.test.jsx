@@ -98,7 +98,15 @@ describe("month view", () => {
     });
   });
 
-  test("an empty day leads to the open jobs", async () => {
+  test("an empty day leads to the day of the next job", async () => {
+    const { user } = await renderCalendar([{ startAt: "2027-02-01T10:00:00+03:00" }]);
+
+    await user.press(await findButton("No jobs on this day, Next job: Mon 1 Feb 10:00"));
+
+    expect(await findDay("Monday 1 February, 1 job")).toBeChecked();
+  });
+
+  test("an empty day with no later job leads to the open jobs", async () => {
     const { user, getCurrentRoute } = await renderCalendar();
 
     await user.press(await findButton(/No jobs on this day/));

@@ -119,6 +119,20 @@ describe("default reminder", () => {
     expect(screen.getByText("0 of 5")).toBeOnTheScreen();
   });
 
+  test("is listed among the alarms in firing order", async () => {
+    await renderCalendarItem({ alarmOffsets: [30, 120] });
+
+    const titles = screen.getAllByText(/ before$/).map((title) => title.props.children);
+
+    expect(titles).toEqual(["2 hours before", "1 hour before", "30 minutes before"]);
+  });
+
+  test("is not offered again as a preset", async () => {
+    await renderCalendarItem();
+
+    expect(screen.queryByLabelText("Add alarm: 1 hour before")).not.toBeOnTheScreen();
+  });
+
   test.each([
     ["2 hours before", ["07:40"]],
     ["Off", []],
