@@ -8,6 +8,7 @@ import {
   fetchNotificationTypes,
   getTimeInHours,
 } from "../support/jobFactories.js";
+import { clock } from "../support/testServer.js";
 import { createUser } from "../support/userFactories.js";
 import { createVenue } from "../support/venueFactories.js";
 
@@ -81,6 +82,17 @@ describe("POST /jobs", () => {
     const response = await postWithKey(owner, buildJobInput({ feeKurus: 1 }));
 
     expect(response.body).toMatchObject({ code: "idempotency_key_reused", jobId: job.id });
+  });
+
+  test("returns the job for a retry that arrives after startAt", async () => {
+    const owner = await createUser();
+    const input = buildJobInput({ startAt: getTimeInHours(1) });
+    const { body: job } = await postWithKey(owner, input).expect(201);
+    clock.advance({ hours: 2 });
+
+    const response = await postWithKey(owner, input);
+
+    expect(response.body.id).toBe(job.id);
   });
 
   test("scopes an Idempotency-Key to its user", async () => {

@@ -28,14 +28,15 @@ const TERM_FIELDS = [
   "venuePoint",
 ];
 
-/** Checks the rules of a `JobInput` that its schema cannot state, and normalizes it. */
-async function parseJobInput(database, input, now) {
+function createPastStartError() {
+  return createFieldError("startAt", "not_in_future", "must be in the future");
+}
+
+/** Checks the city, district and venue of a `JobInput`, and normalizes it. */
+async function parseJobInput(database, input) {
   const { type, city, district, venueId = null, durationMin, feeKurus } = input;
   assertCity("city", city);
   assertDistrict("district", city, district);
-
-  const startAt = new Date(input.startAt);
-  if (startAt <= now) throw createFieldError("startAt", "not_in_future", "must be in the future");
 
   const linkedVenuePoint = venueId && (await findVenuePoint(database, venueId));
   if (venueId && !linkedVenuePoint) {
@@ -51,7 +52,7 @@ async function parseJobInput(database, input, now) {
     venueName: input.venueName.trim(),
     venueId,
     venuePoint: input.venuePoint ?? linkedVenuePoint,
-    startAt,
+    startAt: new Date(input.startAt),
     durationMin,
     feeKurus,
   };
@@ -65,7 +66,15 @@ async function parseJobInput(database, input, now) {
 export async function createJob(dependencies, { ownerId, input, idempotencyKey }) {
   const { pool, clock } = dependencies;
   const now = clock.now();
-  const fields = await parseJobInput(pool, input, now);
+  const fields = await parseJobInput(pool, input);
+  // A retry can arrive after the `startAt` of the job that its first attempt created.
+  if (
+    fields.startAt <= now &&
+    !(await findJobByIdempotencyKey(pool, { ownerId, idempotencyKey }))
+  ) {
+    throw createPastStartError();
+  }
+
   const requestHash = hash("sha256", JSON.stringify(fields), "buffer");
   await consumeUserLimit(dependencies, { userId: ownerId, action: "postJob" });
 
@@ -88,7 +97,9 @@ export async function createJob(dependencies, { ownerId, input, idempotencyKey }
 
 export async function editJob(client, transition, input) {
   const { job, now } = transition;
-  const fields = await parseJobInput(client, input, now);
+  const fields = await parseJobInput(client, input);
+  if (fields.startAt <= now) throw createPastStartError();
+
   await deletePassedAlarms(client, { jobId: job.id, now });
   await updateJobFields(client, { jobId: job.id, fields, now });
   await applyJobTransition(client, transition);
