@@ -77,7 +77,7 @@ describe("POST /auth/verify", () => {
     expect(session.user).toMatchObject({ id: user.id, isSuspended: true });
   });
 
-  test.each(["  INFO@Example.com ", "İNFO@EXAMPLE.COM"])(
+  test.each(["  INFO@Example.com ", "İNFO@EXAMPLE.COM", "\u202ainfo@example.com\u202c"])(
     "reads %j as one address",
     async (email) => {
       const code = await requestCode(email);

@@ -12,8 +12,10 @@ export function generateCode() {
 
 /** Returns `input` trimmed and in lower case, or throws `validation_failed`. */
 export function normalizeEmail(input) {
+  // Text pasted from Contacts can have invisible formatting characters.
+  const visibleText = input.replace(/\p{Cf}/gu, "").trim();
   // A Turkish keyboard capitalises "i" as "İ", which toLowerCase turns into two code points.
-  const email = input.trim().replaceAll("İ", "i").toLowerCase();
+  const email = visibleText.replaceAll("İ", "i").toLowerCase();
   if (!EMAIL_PATTERN.test(email)) {
     throw createFieldError("email", "invalid", "must be one ASCII e-mail address");
   }
