@@ -14,8 +14,8 @@ export function createSmtpMailer({ smtpUrl, mailFrom }) {
 
   return {
     /** Resolves when the SMTP server has accepted the message. */
-    async sendMail({ to, subject, text, html }) {
-      await transport.sendMail({ from: mailFrom, to, subject, text, html });
+    async sendMail({ to, subject, text }) {
+      await transport.sendMail({ from: mailFrom, to, subject, text });
     },
   };
 }

@@ -18,7 +18,7 @@ import {
   mailNotification,
   pushNotification,
 } from "../modules/notifications/notificationTasks.js";
-import { sweepExpiredPresences } from "../modules/presence/presenceService.js";
+import { deleteExpiredPresences } from "../modules/presence/presenceQueries.js";
 import { enforceSuspensions } from "../modules/safety/suspensionSweep.js";
 import { deleteFailedTasks } from "./taskMaintenance.js";
 
@@ -35,7 +35,7 @@ export const TASK_GROUPS = {
       sendEveningReminders,
       enqueueDuePurchaseRechecks,
       enforceSuspensions,
-      sweepExpiredPresences,
+      deleteExpiredPresences,
       deleteExpiredRateLimits,
       deleteExpiredSessions,
       deleteExpiredSignInCodes,

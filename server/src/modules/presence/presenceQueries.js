@@ -60,6 +60,7 @@ export async function deletePresence(database, userId) {
   await queryRows(database, sql`DELETE FROM presences WHERE user_id = ${userId}`);
 }
 
-export async function deleteExpiredPresences(database, now) {
-  await queryRows(database, sql`DELETE FROM presences WHERE expires_at <= ${now}`);
+/** Queries ignore expired presences; this sweep leaves no record of where a user has been. */
+export async function deleteExpiredPresences({ pool, clock }) {
+  await queryRows(pool, sql`DELETE FROM presences WHERE expires_at <= ${clock.now()}`);
 }

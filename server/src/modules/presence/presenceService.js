@@ -2,7 +2,7 @@ import { addHours } from "date-fns/addHours";
 import { ApiError } from "../../http/apiError.js";
 import { getDistanceMeters } from "../venues/distance.js";
 import { getVenue } from "../venues/venueQueries.js";
-import { deleteExpiredPresences, upsertPresence } from "./presenceQueries.js";
+import { upsertPresence } from "./presenceQueries.js";
 
 const MAX_DISTANCE_METERS = 500;
 
@@ -20,9 +20,4 @@ export async function startPresence({ pool, clock }, { user, venueId, lat, lng, 
 
   const expiresAt = addHours(clock.now(), durationHours);
   return upsertPresence(pool, { userId: user.id, sessionId: user.sessionId, venue, expiresAt });
-}
-
-/** Queries ignore expired presences; this sweep leaves no record of where a user has been. */
-export async function sweepExpiredPresences({ pool, clock }) {
-  await deleteExpiredPresences(pool, clock.now());
 }

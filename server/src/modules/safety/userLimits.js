@@ -12,13 +12,13 @@ const USER_LIMITS = {
 };
 
 /**
- * Counts one `action` of `userId`. Inside a transaction, pass its client as `database`: waiting
- * there for a second connection can deadlock the pool.
+ * Counts one `action` of `userId`. Call it outside a transaction: waiting inside one for a second
+ * connection can deadlock the pool.
  *
  * @throws {import("../../http/apiError.js").ApiError} `rate_limited` if the limit is exhausted.
  */
-export async function consumeUserLimit({ pool, config }, { userId, action, database = pool }) {
+export async function consumeUserLimit({ pool, config }, { userId, action }) {
   const { configKey, windowSeconds } = USER_LIMITS[action];
   const limit = { key: `${action}:${userId}`, maxCount: config[configKey], windowSeconds };
-  await createRateLimit(database, limit).consume();
+  await createRateLimit(pool, limit).consume();
 }
