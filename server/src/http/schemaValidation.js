@@ -1,6 +1,6 @@
 import Ajv from "ajv";
 import { ApiError } from "./apiError.js";
-import { isDate, isDateTime, isUuid } from "./formats.js";
+import { isDateTime, isUuid } from "./formats.js";
 
 const MAX_FIELD_ERRORS = 20;
 const SCALAR_TYPES = ["string", "number", "integer"];
@@ -30,7 +30,7 @@ const AJV_OPTIONS = {
   useDefaults: true,
   // OpenAPI schemas have annotations that JSON Schema lacks.
   strict: false,
-  formats: { date: isDate, "date-time": isDateTime, uuid: isUuid, binary: true },
+  formats: { "date-time": isDateTime, uuid: isUuid, binary: true },
   keywords: [STORABLE_KEYWORD],
 };
 const jsonAjv = new Ajv(AJV_OPTIONS);
@@ -58,9 +58,11 @@ function toFieldError({ instancePath, keyword, params, message }) {
  */
 export function compileValidator(schema, { coerceTypes = false } = {}) {
   const ajv = coerceTypes ? coercingAjv : jsonAjv;
-  const validate = ajv.compile(JSON.parse(JSON.stringify(schema), convertSchemaNode));
+  let validate;
 
   return (value) => {
+    // Compiling every schema in advance would take a quarter of the start-up time.
+    validate ??= ajv.compile(JSON.parse(JSON.stringify(schema), convertSchemaNode));
     if (validate(value)) return;
 
     const errors = validate.errors.filter(({ keyword }) => keyword !== "if");

@@ -52,11 +52,12 @@ export const anonymous = createApiClient(serverUrl);
 
 /** Empties every table, for tests that assert on lists which all users share. */
 export async function resetDatabase() {
+  // TRUNCATE recreates every table and index file. One statement defers the foreign key checks.
   const { rows } = await pool.query(`
-    SELECT string_agg(quote_ident(tablename), ', ') AS "tableList"
+    SELECT string_agg(format('deleted_%1$s AS (DELETE FROM %1$I)', tablename), ', ') AS deletions
     FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`);
   await pool.query(`
-    TRUNCATE ${rows[0].tableList};
+    WITH ${rows[0].deletions} SELECT;
     SELECT graphile_worker.force_unlock_workers(ARRAY(SELECT locked_by FROM graphile_worker.jobs));
     SELECT FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))`);
 }
