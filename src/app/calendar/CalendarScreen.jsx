@@ -32,6 +32,7 @@ export default function CalendarScreen({ navigation }) {
         title={t("calendar.title")}
         actions={
           <SegmentedControl
+            variant="compact"
             label={t("calendar.views.label")}
             options={viewOptions}
             value={viewName}
