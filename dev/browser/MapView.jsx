@@ -4,25 +4,14 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { ZOOM_LEVELS } from "@/styles/mapAppearance";
 import { offsetPoint, projectPoint } from "@/utils/geography";
 
-const GRID_SIZE = 56;
+import { getSurfaceStyle } from "./mapSurface";
+
 const DRAG_THRESHOLD = 4;
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 200;
 
-function getGridStyle({ center, zoom }, originY, colors) {
-  const { x, y } = projectPoint(center, zoom);
-  const size = GRID_SIZE * 2 ** (zoom % 1);
-  const line = `${colors.surface} 2px, transparent 0`;
-  return {
-    backgroundColor: colors.outline,
-    backgroundImage: `linear-gradient(${line}), linear-gradient(90deg, ${line})`,
-    backgroundSize: `${size}px ${size}px`,
-    backgroundPosition: `calc(50% - ${x % size}px) calc(50% + ${originY - (y % size)}px)`,
-  };
-}
-
-/** Stands in for MapboxView: the same markers on a grid. Drag to pan and scroll to zoom. */
+/** Stands in for MapboxView: the same markers with no tiles. Drag to pan and scroll to zoom. */
 export default function MapView({ camera, markers, insets, onCameraChange, onPress }) {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const [movement, setMovement] = useState(null);
   const drag = useRef(null);
   const view = movement?.from === camera ? movement.to : camera;
@@ -77,7 +66,7 @@ export default function MapView({ camera, markers, insets, onCameraChange, onPre
         overflow: "clip",
         touchAction: "none",
         userSelect: "none",
-        ...getGridStyle(view, originY, colors),
+        ...getSurfaceStyle(view, originY, theme),
       }}
       onPointerDown={({ clientX, clientY }) => (drag.current = { clientX, clientY, center })}
       onPointerMove={handlePointerMove}
