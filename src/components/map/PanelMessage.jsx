@@ -2,12 +2,15 @@ import { View } from "react-native";
 
 import AppText from "@/components/common/AppText";
 import IconTile from "@/components/common/IconTile";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 /** An empty or error state that fits the half-height map sheet. */
 export default function PanelMessage({ icon, title, message, children }) {
+  const isShortWindow = useIsShortWindow();
+
   return (
     <View className="items-center gap-2 px-4 py-4">
-      <IconTile icon={icon} />
+      {isShortWindow ? null : <IconTile icon={icon} />}
       <View className="max-w-full">
         <AppText variant="heading" className="text-center">
           {title}
