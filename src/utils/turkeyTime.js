@@ -1,4 +1,4 @@
-import { TZDate } from "@date-fns/tz";
+import { parseISO } from "date-fns/parseISO";
 
 /** Turkey has no daylight saving time. A fixed offset needs no time zone data in Hermes. */
 const TURKEY_UTC_OFFSET = "+03:00";
@@ -7,13 +7,16 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** @typedef {Date | string | number} Instant */
 
-/** Returns `instant` as a date whose getters, and therefore date-fns, use Turkey time. */
-export function toTurkeyTime(instant) {
-  return new TZDate(new Date(instant).getTime(), TURKEY_UTC_OFFSET);
-}
-
 function getLocalIsoString(instant) {
   return new Date(new Date(instant).getTime() + TURKEY_UTC_OFFSET_MS).toISOString();
+}
+
+/**
+ * Returns a date for formatting only: its local fields are those of `instant` in Turkey. A time
+ * that the device's zone skips for daylight saving moves an hour on, so show `getTimeKey` instead.
+ */
+export function toTurkeyTime(instant) {
+  return parseISO(getLocalIsoString(instant).replace("Z", ""));
 }
 
 /** Returns the date of `instant` in Turkey, as `yyyy-MM-dd`. */
