@@ -1,7 +1,13 @@
 const { defineConfig } = require("@playwright/test");
 const which = require("which");
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell is first because it opens no browser interface for each simulated phone.
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 const STATIC_BUILD_PORT = 8090;
 
 function findChromium() {
