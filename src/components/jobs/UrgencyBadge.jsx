@@ -1,5 +1,6 @@
-import { differenceInMinutes, minutesToHours } from "date-fns";
 import { minutesInDay, minutesInHour } from "date-fns/constants";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { minutesToHours } from "date-fns/minutesToHours";
 import { useTranslation } from "react-i18next";
 
 import Badge from "@/components/common/Badge";
