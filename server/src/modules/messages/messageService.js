@@ -13,22 +13,21 @@ export function getThreadRoom(threadId) {
 async function storeMessage(client, input) {
   const { threadId, senderId } = input;
   const access = await getThreadAccess(client, { threadId, userId: senderId, locksThread: true });
-  const recipientId = access.counterpartId;
   const existingMessage = await findMessageByClientId(client, input);
-  if (existingMessage) return { message: existingMessage, recipientId };
+  if (existingMessage) return { message: existingMessage, isNew: false };
   if (access.isReadOnly) throw new ApiError("thread_read_only");
 
+  const recipientId = access.counterpartId;
   const message = await insertMessage(client, { ...input, sequence: access.lastSequence + 1 });
   await advanceThread(client, message);
   const jobKey = `pushMessage:${threadId}:${recipientId}`;
   await enqueueTask(client, "pushMessage", { threadId, recipientId }, { jobKey });
-  return { message, recipientId };
+  return { message, isNew: true, recipientId };
 }
 
 /**
  * Stores a message and emits it to every socket of both members, whether or not it has joined the
- * thread's room. A repeated `clientMessageId` stores nothing, and emits the first message again,
- * because the first attempt may have failed between its commit and its broadcast.
+ * thread's room. A repeated `clientMessageId` returns the first message and has no other effect.
  *
  * @param {{ threadId: string, senderId: string, clientMessageId: string, text: string }} input
  */
@@ -36,10 +35,10 @@ export async function sendMessage(dependencies, input) {
   const { pool, clock, realtime } = dependencies;
   await consumeUserLimit(dependencies, { userId: input.senderId, action: "sendMessage" });
 
-  const { message, recipientId } = await runInTransaction(pool, (client) =>
+  const { message, isNew, recipientId } = await runInTransaction(pool, (client) =>
     storeMessage(client, { ...input, now: clock.now() }),
   );
-  realtime.emitToUsers([input.senderId, recipientId], "message:new", message);
+  if (isNew) realtime.emitToUsers([input.senderId, recipientId], "message:new", message);
   return message;
 }
 

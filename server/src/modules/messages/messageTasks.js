@@ -1,5 +1,5 @@
 import { sendPush } from "../push/pushService.js";
-import { findUnreadThread, listLastMessages } from "./messageQueries.js";
+import { findUnreadThread } from "./messageQueries.js";
 
 const PUSH_BODIES = { en: "Sent you a message", tr: "Size bir mesaj gönderdi" };
 
@@ -9,10 +9,10 @@ export async function pushMessage(dependencies, { threadId, recipientId }) {
   const thread = await findUnreadThread(pool, { threadId, recipientId });
   if (!thread) return;
 
-  // The first broadcast is lost if its process dies or loses the database after the commit. The app
-  // ignores a repeated `sequence`, and fetches any earlier message that it lacks.
-  const [lastMessage] = await listLastMessages(pool, [thread]);
-  realtime.emitToUsers([recipientId], "message:new", lastMessage);
+  // `message:new` is lost if its process dies or loses the database after the commit. An app that
+  // lacks `lastSequence` fetches the missing messages.
+  const { lastSequence } = thread;
+  realtime.emitToUsers([recipientId], "thread:changed", { threadId, lastSequence });
 
   await sendPush(dependencies, {
     userIds: [recipientId],
