@@ -1,6 +1,14 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { buildJobInput, createOpenJob, fetchJob, getTimeInHours } from "../support/jobFactories.js";
+import {
+  buildJobInput,
+  createAssignedJob,
+  createClaimedJob,
+  createCompletedJob,
+  createOpenJob,
+  fetchJob,
+  getTimeInHours,
+} from "../support/jobFactories.js";
 import { runSweeps } from "../support/tasks.js";
 import { clock, pool } from "../support/testServer.js";
 import { createUsers } from "../support/userFactories.js";
@@ -61,28 +69,34 @@ async function sendAction({ user, job, action, choice }) {
   return user.post(`/jobs/${job.id}/${action}`, bodies[action]);
 }
 
-/** Performs one of the actions that `user` is offered. */
-async function performRandomAction(user, job, choice) {
-  const { allowedActions } = await fetchJob(user, job);
-  const actions = allowedActions.filter(
-    (action) => !RARE_ACTIONS.includes(action) || choice >= 800,
+/** Returns each `{ user, action }` that `job` now allows. */
+async function fetchAllowedSteps(users, job) {
+  const views = await Promise.all(users.map((user) => fetchJob(user, job)));
+  return views.flatMap(({ allowedActions }, index) =>
+    allowedActions.map((action) => ({ user: users[index], action })),
   );
-  if (actions.length === 0) return;
+}
 
-  const response = await sendAction({
-    user,
-    job,
-    action: actions[choice % actions.length],
-    choice,
-  });
+async function performRandomStep(allowedSteps, job, choice) {
+  const steps = allowedSteps.filter(
+    ({ action }) => !RARE_ACTIONS.includes(action) || choice >= 800,
+  );
+  if (steps.length === 0) return;
+
+  const response = await sendAction({ ...steps[choice % steps.length], job, choice });
   expect(response.status).toBeLessThan(500);
 }
 
-const stepArbitrary = fc.record({ userIndex: fc.nat(USER_COUNT - 1), choice: fc.nat(999) });
+const jobFactoryArbitrary = fc.constantFrom(
+  ({ owner }) => createOpenJob({ owner }),
+  createAssignedJob,
+  createClaimedJob,
+  createCompletedJob,
+);
 
 /** The steps of one round run concurrently. */
 const roundArbitrary = fc.record({
-  steps: fc.array(fc.noBias(stepArbitrary), { minLength: 1, maxLength: 5 }),
+  choices: fc.array(fc.noBias(fc.nat(999)), { minLength: 1, maxLength: 5 }),
   elapsedHours: fc.constantFrom(0, 0, 0, 0, 0, 1, 12, 73),
 });
 
@@ -90,20 +104,23 @@ test(
   "random concurrent actions keep the job, application and rating invariants",
   async () => {
     const roundsArbitrary = fc.array(roundArbitrary, { minLength: 10, maxLength: 16 });
-    const property = fc.asyncProperty(roundsArbitrary, async (rounds) => {
-      const users = await createUsers(USER_COUNT);
-      const { job } = await createOpenJob({ owner: users[0] });
+    const property = fc.asyncProperty(
+      jobFactoryArbitrary,
+      roundsArbitrary,
+      async (createJob, rounds) => {
+        const users = await createUsers(USER_COUNT);
+        const { job } = await createJob({ owner: users[0], assignee: users[1] });
 
-      for (const { steps, elapsedHours } of rounds) {
-        await Promise.all(
-          steps.map(({ userIndex, choice }) => performRandomAction(users[userIndex], job, choice)),
-        );
-        clock.advance({ hours: elapsedHours });
-        await runSweeps();
+        for (const { choices, elapsedHours } of rounds) {
+          const allowedSteps = await fetchAllowedSteps(users, job);
+          await Promise.all(choices.map((choice) => performRandomStep(allowedSteps, job, choice)));
+          clock.advance({ hours: elapsedHours });
+          await runSweeps();
 
-        expect(await listViolatedInvariants()).toEqual([]);
-      }
-    });
+          expect(await listViolatedInvariants()).toEqual([]);
+        }
+      },
+    );
 
     await fc.assert(property, { seed: 1136, numRuns: 20 });
 
