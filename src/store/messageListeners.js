@@ -13,6 +13,7 @@ import {
   jobChanged,
   messageReceived,
   readReceiptReceived,
+  threadChanged,
 } from "@/store/realtimeActions";
 import { selectUserId } from "@/store/sessionSlice";
 import { selectVisibleThreadId } from "@/store/visibilitySlice";
@@ -21,6 +22,11 @@ const { getThread, listMessages, listThreads, markThreadRead, openThread } = mes
 
 function selectMessagePages(state, threadId) {
   return listMessages.select(threadId)(state).data?.pages;
+}
+
+function isThreadListBehind(state, threadId, lastSequence) {
+  const thread = selectListedThreads(state).find(({ id }) => id === threadId);
+  return !thread || getLastSequence(thread) < lastSequence;
 }
 
 /** Fetches messages even if the thread is not open, so that they can be read offline later. */
@@ -49,9 +55,17 @@ async function updateThreadList({ payload: message }, listenerApi) {
   await patchQuery(listenerApi, listThreads, undefined, ({ pages }) =>
     applyLastMessage(pages, message, { isUnread }),
   );
-  const thread = selectListedThreads(getState()).find(({ id }) => id === message.threadId);
-  if (!thread || getLastSequence(thread) < message.sequence)
+  if (isThreadListBehind(getState(), message.threadId, message.sequence)) {
     await refetchQuery(listenerApi, listThreads);
+  }
+}
+
+async function recoverLostMessages({ payload: { threadId, lastSequence } }, listenerApi) {
+  if (isThreadListBehind(listenerApi.getState(), threadId, lastSequence)) {
+    listenerApi.dispatch(api.util.invalidateTags(["UnreadCount"]));
+    await refetchQuery(listenerApi, listThreads);
+  }
+  await fetchMissingMessages(listenerApi, threadId, lastSequence);
 }
 
 function applyOwnReadSequence(listenerApi, receipt) {
@@ -98,6 +112,7 @@ async function refreshThreadsOfJob({ payload: { jobId } }, listenerApi) {
 export function addMessageListeners(startListening) {
   startListening({ actionCreator: messageReceived, effect: updateMessages });
   startListening({ actionCreator: messageReceived, effect: updateThreadList });
+  startListening({ actionCreator: threadChanged, effect: recoverLostMessages });
   startListening({ actionCreator: readReceiptReceived, effect: applyReadReceipt });
   startListening({ actionCreator: catchUpRequested, effect: catchUpOnThreads });
   startListening({ actionCreator: jobChanged, effect: refreshThreadsOfJob });

@@ -6,6 +6,9 @@ export const catchUpRequested = createAction("realtime/catchUpRequested");
 /** The server has stored a Message. It can be reported twice, and out of order. */
 export const messageReceived = createAction("realtime/messageReceived");
 
+/** `{ threadId, lastSequence }`: follows each message, in case `messageReceived` was lost. */
+export const threadChanged = createAction("realtime/threadChanged");
+
 /** `{ threadId, userId, sequence }`: `userId` has read the thread up to `sequence`. */
 export const readReceiptReceived = createAction("realtime/readReceiptReceived");
 

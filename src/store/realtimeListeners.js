@@ -6,6 +6,7 @@ import {
   notificationReceived,
   notificationsRead,
   readReceiptReceived,
+  threadChanged,
 } from "@/store/realtimeActions";
 import {
   accountSuspended,
@@ -36,6 +37,7 @@ function updateSocketConnection(action, { dispatch, getState, extra: { realtime 
     token,
     eventHandlers: {
       "message:new": (message) => dispatch(messageReceived(message)),
+      "thread:changed": (payload) => dispatch(threadChanged(payload)),
       "thread:read": (receipt) => dispatch(readReceiptReceived(receipt)),
       "job:changed": (payload) => dispatch(jobChanged(payload)),
       "notification:new": (payload) => dispatch(notificationReceived(payload)),

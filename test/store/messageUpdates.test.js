@@ -6,6 +6,7 @@ import { signOut } from "@/store/sessionThunks";
 
 import { buildMessage, buildMessages, buildThread } from "../fixtures/messages";
 import { CURRENT_USER_ID } from "../fixtures/users";
+import { flushPromises } from "../support/flushPromises";
 import { startTestStore, TEST_TOKEN, waitForState } from "../support/startTestStore";
 
 const { listMessages } = messagesApi.endpoints;
@@ -143,4 +144,29 @@ test("updates the job summary in the thread list after a job event", async () =>
   socketServer.emit("job:changed", { jobId: thread.jobId });
 
   await waitFor(() => expect(getCachedThreads()[0].job.title).toBe("Changed"));
+});
+
+describe("thread:changed", () => {
+  test("fetches a message whose own event was lost", async () => {
+    const { socketServer, thread, storeNextMessage, getCachedSequences, getCachedThreads } =
+      await startWithCachedThread();
+    const message = storeNextMessage();
+
+    socketServer.emit("thread:changed", { threadId: thread.id, lastSequence: message.sequence });
+
+    await waitFor(() => expect(getCachedSequences()).toEqual([2, 1]));
+    expect(getCachedThreads()).toMatchObject([{ lastMessage: message }]);
+  });
+
+  test("fetches nothing for a message that has arrived", async () => {
+    const { fakeApi, socketServer, thread, storeNextMessage } = await startWithCachedThread();
+    const message = storeNextMessage();
+    socketServer.emit("message:new", message);
+
+    socketServer.emit("thread:changed", { threadId: thread.id, lastSequence: message.sequence });
+    await flushPromises();
+
+    expect(fakeApi.getRequests("GET /threads")).toHaveLength(1);
+    expect(fakeApi.getRequests("GET /threads/{id}/messages")).toHaveLength(1);
+  });
 });

@@ -1,7 +1,12 @@
+import { setMaxListeners } from "node:events";
+
 import { configure } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// A catch-up adds an abort listener for each query in flight, and Node warns above 10.
+setMaxListeners(200);
 
 // Animated then finishes at once instead of updating components after a test has moved on.
 Object.defineProperty(Platform, "isDisableAnimations", { value: true });
