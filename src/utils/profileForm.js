@@ -4,12 +4,12 @@ import { object, string } from "yup";
 
 import { PROFILE_INPUT_LIMITS } from "@/generated/fieldLimits";
 import { buildTextSchema } from "@/utils/textSchema";
+import { removeInvisibleCharacters } from "@/utils/turkishText";
 
 /** @typedef {import("@/generated/api").components["schemas"]} Schemas */
 
-/** Drops spaces and the invisible marks that text pasted from Contacts or a PDF has. */
 function compactText(text) {
-  return text.replace(/[\s\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, "");
+  return removeInvisibleCharacters(text).replace(/\s/g, "");
 }
 
 function isPhoneNumber(text) {

@@ -2,6 +2,7 @@ import { object } from "yup";
 
 import { SIGN_IN_CODE_INPUT_LIMITS } from "@/generated/fieldLimits";
 import { buildTextSchema } from "@/utils/textSchema";
+import { removeInvisibleCharacters } from "@/utils/turkishText";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -10,7 +11,7 @@ const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/;
 
 /** A Turkish keyboard capitalises "i" as "İ", which `toLowerCase` turns into two code points. */
 export function normalizeEmail(text) {
-  return text.trim().replace(/İ/g, "i").toLowerCase();
+  return removeInvisibleCharacters(text).trim().replace(/İ/g, "i").toLowerCase();
 }
 
 function isEmailAddress(text = "") {

@@ -56,3 +56,8 @@ export function getInitials(fullName) {
 export function countCharacters(text) {
   return Array.from(text).length;
 }
+
+/** Drops the invisible format characters that text pasted from Contacts, mail or a PDF has. */
+export function removeInvisibleCharacters(text) {
+  return text.replace(/[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, "");
+}

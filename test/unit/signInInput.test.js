@@ -2,13 +2,15 @@ import { buildEmailFormSchema, extractSignInCode, normalizeEmail } from "@/utils
 
 const schema = buildEmailFormSchema((key) => key);
 
-test.each(["info@example.com", " INFO@EXAMPLE.COM ", "İNFO@example.com"])(
-  "%p is the address info@example.com",
-  (email) => {
-    expect(schema.isValidSync({ email })).toBe(true);
-    expect(normalizeEmail(email)).toBe("info@example.com");
-  },
-);
+test.each([
+  "info@example.com",
+  " INFO@EXAMPLE.COM ",
+  "İNFO@example.com",
+  "\u202Ainfo@example.com\u202C ",
+])("%p is the address info@example.com", (email) => {
+  expect(schema.isValidSync({ email })).toBe(true);
+  expect(normalizeEmail(email)).toBe("info@example.com");
+});
 
 test.each(["", "info", "info@example", "ınfo@example.com", "a@example.com, b@example.com"])(
   "%p is not an address",
