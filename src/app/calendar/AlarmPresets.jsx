@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import CustomAlarmForm from "@/components/calendar/CustomAlarmForm";
+import CustomAlarmSheet from "@/components/calendar/CustomAlarmSheet";
 import Chip from "@/components/common/Chip";
 import ChipRow from "@/components/common/ChipRow";
-import Sheet from "@/components/common/Sheet";
 import Spinner from "@/components/common/Spinner";
 import { useAlarmLabel } from "@/hooks/useAlarmLabel";
 import { useDisclosure } from "@/hooks/useDisclosure";
@@ -56,13 +55,14 @@ export default function AlarmPresets({ item, usedOffsets }) {
         onPress={customSheet.open}
       />
       {isRunning ? <Spinner /> : null}
-      <Sheet
-        isVisible={customSheet.isVisible}
-        onClose={customSheet.close}
-        title={t("calendar.customAlarm.title")}
-      >
-        <CustomAlarmForm item={item} usedOffsets={usedOffsets} onSubmit={handleAdd} />
-      </Sheet>
+      {customSheet.isVisible ? (
+        <CustomAlarmSheet
+          item={item}
+          usedOffsets={usedOffsets}
+          onSubmit={handleAdd}
+          onClose={customSheet.close}
+        />
+      ) : null}
     </ChipRow>
   );
 }

@@ -2,6 +2,7 @@ import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 
+import ActionFooter from "@/components/common/ActionFooter";
 import FormSheet from "@/components/common/FormSheet";
 import PillButton from "@/components/common/PillButton";
 import TextField from "@/components/common/TextField";
@@ -46,6 +47,15 @@ export default function NoteSheet({ note, onClose }) {
       hasUnsavedChanges={formik.dirty}
       onClose={onClose}
       title={t(note.id ? "calendar.notes.edit" : "calendar.notes.add")}
+      footer={
+        <ActionFooter>
+          <PillButton
+            label={t("common.actions.save")}
+            isLoading={isRunning}
+            onPress={formik.handleSubmit}
+          />
+        </ActionFooter>
+      }
     >
       <TextField
         {...bindField(formik, "text")}
@@ -54,11 +64,6 @@ export default function NoteSheet({ note, onClose }) {
         maxLength={NOTE_INPUT_LIMITS.text.maxLength}
         multiline
         autoFocus
-      />
-      <PillButton
-        label={t("common.actions.save")}
-        isLoading={isRunning}
-        onPress={formik.handleSubmit}
       />
     </FormSheet>
   );

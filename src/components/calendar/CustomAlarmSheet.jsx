@@ -1,8 +1,10 @@
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
 
+import ActionFooter from "@/components/common/ActionFooter";
 import PillButton from "@/components/common/PillButton";
 import SegmentedControl from "@/components/common/SegmentedControl";
+import Sheet from "@/components/common/Sheet";
 import TextField from "@/components/common/TextField";
 import { useNow } from "@/contexts/CurrentTimeContext";
 import { ALARM_INPUT_LIMITS } from "@/generated/fieldLimits";
@@ -19,7 +21,7 @@ function parseOffset({ amount, unit }) {
 }
 
 /** `onSubmit(minutesBefore)` returns a promise, which the button's spinner waits for. */
-export default function CustomAlarmForm({ item, usedOffsets, onSubmit }) {
+export default function CustomAlarmSheet({ item, usedOffsets, onSubmit, onClose }) {
   const { t } = useTranslation();
   const { formatDateTime, formatDuration } = useFormatters();
   const now = useNow();
@@ -53,8 +55,18 @@ export default function CustomAlarmForm({ item, usedOffsets, onSubmit }) {
     label: t(`calendar.customAlarm.units.${value}`),
   }));
 
+  const footer = (
+    <ActionFooter>
+      <PillButton
+        label={t("calendar.customAlarm.submit")}
+        isLoading={formik.isSubmitting}
+        onPress={formik.handleSubmit}
+      />
+    </ActionFooter>
+  );
+
   return (
-    <>
+    <Sheet isVisible onClose={onClose} title={t("calendar.customAlarm.title")} footer={footer}>
       <SegmentedControl
         label={t("calendar.customAlarm.unit")}
         options={unitOptions}
@@ -69,11 +81,6 @@ export default function CustomAlarmForm({ item, usedOffsets, onSubmit }) {
         autoFocus
         onSubmitEditing={() => formik.handleSubmit()}
       />
-      <PillButton
-        label={t("calendar.customAlarm.submit")}
-        isLoading={formik.isSubmitting}
-        onPress={formik.handleSubmit}
-      />
-    </>
+    </Sheet>
   );
 }
