@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import CityAlertsSwitch from "@/app/memberships/CityAlertsSwitch";
 import ActionFooter from "@/components/common/ActionFooter";
@@ -10,12 +11,14 @@ import PillButton from "@/components/common/PillButton";
 import CityFilterSheet from "@/components/memberships/CityFilterSheet";
 import ProvinceList from "@/components/memberships/ProvinceList";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { getKeyboardOverlap } from "@/styles/spacing";
 import { areFollowsEqual, buildProvinceRows, toggleCity } from "@/utils/cityFollows";
 
 /** Edits a draft of the followed cities. `cityFollows` is the loaded result of `useCityFollows`. */
 export default function FollowedCitiesForm({ cityFollows, provinces, searchText, onClearSearch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const { isSaving, saveFollows } = cityFollows;
   const savedFollows = cityFollows.follows.cities;
   const [draft, setDraft] = useState(null);
@@ -72,7 +75,7 @@ export default function FollowedCitiesForm({ cityFollows, provinces, searchText,
         onClearSearch={onClearSearch}
         disabled={isSaving}
       />
-      <KeyboardStickyView>
+      <KeyboardStickyView offset={{ opened: getKeyboardOverlap(insets) }}>
         <ActionFooter>
           <PillButton
             label={t("common.actions.save")}

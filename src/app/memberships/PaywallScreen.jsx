@@ -9,10 +9,12 @@ import AppText from "@/components/common/AppText";
 import NavigationBarSurface from "@/components/common/NavigationBarSurface";
 import Screen from "@/components/common/Screen";
 import ProductOption from "@/components/memberships/ProductOption";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { ENTITLEMENT_NAMES } from "@/services/billing/productCatalog";
 
 export default function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const paywall = usePaywall(route.params?.entitlement ?? ENTITLEMENT_NAMES[0]);
   const { entitlements } = paywall;
   const getActivePeriod = (name) =>
@@ -20,15 +22,21 @@ export default function PaywallScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <AppBar onClose={navigation.goBack} />
-      {/* The title scrolls to leave room on small phones. A bounce would part it from the bar. */}
+      {/* In a short window, the large title would push the terms out of view. */}
+      <AppBar
+        title={isShortWindow ? t("memberships.title") : undefined}
+        onClose={navigation.goBack}
+      />
+      {/* A bounce would separate the large title from the bar. */}
       <ScrollView bounces={false} overScrollMode="never">
-        <NavigationBarSurface className="gap-0.5 px-4 pb-3.5 pt-2">
-          <AppText variant="display" role="heading">
-            {t("memberships.title")}
-          </AppText>
-          <AppText color="foregroundMuted">{t("memberships.paywall.subtitle")}</AppText>
-        </NavigationBarSurface>
+        {isShortWindow ? null : (
+          <NavigationBarSurface className="gap-0.5 px-4 pb-3.5 pt-2">
+            <AppText variant="display" role="heading">
+              {t("memberships.title")}
+            </AppText>
+            <AppText color="foregroundMuted">{t("memberships.paywall.subtitle")}</AppText>
+          </NavigationBarSurface>
+        )}
         <View className="gap-4 px-4 pb-4 pt-3">
           <View role="radiogroup" aria-label={t("memberships.title")} className="gap-2">
             {ENTITLEMENT_NAMES.map((name) => (
