@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import CityFeedRow from "@/app/memberships/CityFeedRow";
 import NotificationsDeniedBanner from "@/app/notifications/NotificationsDeniedBanner";
@@ -12,8 +11,8 @@ export default function NotificationListHeader({ hasNotifications }) {
   const { status, requestPermission } = useNotificationPermission();
 
   return (
-    <View className="gap-3">
-      <NotificationsDeniedBanner />
+    <>
+      <NotificationsDeniedBanner className="mt-3" />
       {hasNotifications && status === "undetermined" ? (
         <NoticeBanner
           tone="info"
@@ -21,9 +20,10 @@ export default function NotificationListHeader({ hasNotifications }) {
           message={t("notifications.undetermined")}
           actionLabel={t("notifications.turnOn")}
           onAction={requestPermission}
+          className="mt-3"
         />
       ) : null}
-      <CityFeedRow />
-    </View>
+      <CityFeedRow className="mt-3" />
+    </>
   );
 }

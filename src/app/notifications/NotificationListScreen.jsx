@@ -24,6 +24,9 @@ import {
 } from "@/store/notificationsApi";
 import { selectUserId } from "@/store/sessionSlice";
 
+// The banners and section headings provide the top spacing.
+const CONTENT_STYLE = { paddingTop: 0 };
+
 const getItemType = (item) => (item.heading ? "heading" : "row");
 
 function MarkAllReadButton() {
@@ -89,6 +92,7 @@ export default function NotificationListScreen({ navigation }) {
         renderItem={renderItem}
         getItemType={getItemType}
         separator="none"
+        contentContainerStyle={CONTENT_STYLE}
         hasBottomInset
         ListHeaderComponent={
           <NotificationListHeader hasNotifications={notifications?.length > 0} />
