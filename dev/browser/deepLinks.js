@@ -8,6 +8,9 @@ function consumeFragmentUrl() {
 /** Treats the address `/#jobs/ID` as the deep link `yerime://jobs/ID`. */
 export const deepLinks = {
   getInitialUrl: async () => consumeFragmentUrl(),
-  subscribe: (listener) =>
-    window.addEventListener("hashchange", () => listener(consumeFragmentUrl())),
+  subscribe(listener) {
+    const handleHashChange = () => listener(consumeFragmentUrl());
+    window.addEventListener("hashchange", handleHashChange);
+    return () => window.removeEventListener("hashchange", handleHashChange);
+  },
 };

@@ -9,6 +9,7 @@ import { useSelector } from "react-redux";
 
 import AppProviders from "@/app/AppProviders";
 import CrashScreen from "@/app/CrashScreen";
+import DeepLinkReceiver from "@/app/navigation/DeepLinkReceiver";
 import RootNavigator from "@/app/navigation/RootNavigator";
 import { selectSessionStatus } from "@/store/sessionSlice";
 import { fontAssets } from "@/styles/fontAssets";
@@ -38,6 +39,7 @@ export default function App({ services, store, children }) {
   return (
     <AppProviders services={services} store={store}>
       <StatusBar style="light" />
+      <DeepLinkReceiver />
       <SplashGate>
         <ErrorBoundary FallbackComponent={CrashScreen} onError={logRenderError}>
           <RootNavigator>{children}</RootNavigator>

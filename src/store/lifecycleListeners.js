@@ -1,6 +1,5 @@
 import { AppState } from "react-native";
 
-import { deepLinkReceived } from "@/store/deepLinkSlice";
 import { appBackgrounded, appForegrounded, appStarted } from "@/store/lifecycleActions";
 import { selectIsAppVisible } from "@/store/visibilitySlice";
 
@@ -12,14 +11,7 @@ function subscribeToAppState(action, { dispatch, getState }) {
   });
 }
 
-async function subscribeToDeepLinks(action, { dispatch, extra: { deepLinks } }) {
-  deepLinks.subscribe((url) => dispatch(deepLinkReceived(url)));
-  const initialUrl = await deepLinks.getInitialUrl();
-  if (initialUrl) dispatch(deepLinkReceived(initialUrl));
-}
-
-/** Turns the operating system's app state and link events into actions. */
+/** Turns the operating system's app state events into actions. */
 export function addLifecycleListeners(startListening) {
   startListening({ actionCreator: appStarted, effect: subscribeToAppState });
-  startListening({ actionCreator: appStarted, effect: subscribeToDeepLinks });
 }

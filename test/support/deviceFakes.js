@@ -49,6 +49,9 @@ export function createFakeDeepLinks(initialUrl = null) {
     getInitialUrl: async () => initialUrl,
     subscribe(nextListener) {
       listener = nextListener;
+      return () => {
+        listener = undefined;
+      };
     },
     openUrl: (url) => listener(url),
   };

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, renderAsync, screen } from "@testing-library/react-native";
 
+import App from "@/app/App";
 import { appForegrounded } from "@/store/lifecycleActions";
 import { signIn } from "@/store/sessionThunks";
 
@@ -43,6 +44,16 @@ describe("a deep link", () => {
     await user.press(screen.getByRole("button", { name: "Back" }));
 
     expect(await screen.findByRole("tab", { name: "Jobs" })).toBeSelected();
+  });
+
+  test("that launches a new Android activity opens in the running store", async () => {
+    const { services, store } = await renderApp({ state: { users: [COLLEAGUE] } });
+    await screen.unmountAsync();
+    services.deepLinks.getInitialUrl = async () => COLLEAGUE_URL;
+
+    await renderAsync(<App services={services} store={store} />);
+
+    expect(await findColleagueHeading()).toBeOnTheScreen();
   });
 
   test("waits for sign-in", async () => {
