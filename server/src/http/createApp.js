@@ -4,6 +4,16 @@ import { createContractRouter } from "./contractRouter.js";
 import { createErrorHandler } from "./problems.js";
 import { ROUTER_FACTORIES } from "./routers.js";
 
+// helmet's other headers protect HTML pages and cookies, and this server has neither.
+const SECURITY_HEADER_MIDDLEWARE = [
+  helmet.contentSecurityPolicy({
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+  }),
+  helmet.strictTransportSecurity(),
+  helmet.xContentTypeOptions(),
+];
+
 /** Logs the route's pattern and never the URL, headers or body, which hold users' data. */
 function createRequestLogger({ logger }) {
   return (request, response, next) => {
@@ -36,7 +46,7 @@ export function createApp(dependencies, middleware) {
 
   app.use(
     createRequestLogger(dependencies),
-    helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } } }),
+    SECURITY_HEADER_MIDDLEWARE,
     disableCaching,
     middleware,
     createContractRouter(dependencies),
