@@ -13,5 +13,9 @@ export function isUuid(text) {
 }
 
 export function isDateTime(text) {
-  return DATE_TIME_PATTERN.test(text) && isValid(parseISO(text));
+  if (!DATE_TIME_PATTERN.test(text)) return false;
+
+  // A cursor carries the UTC form, whose year can differ from that of `text`.
+  const date = parseISO(text);
+  return isValid(date) && DATE_TIME_PATTERN.test(date.toISOString());
 }

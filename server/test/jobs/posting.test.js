@@ -49,6 +49,7 @@ describe("POST /jobs", () => {
   test.each([
     ["startAt", "not_in_future", "2030-03-03T07:00:00Z"],
     ["startAt", "invalid", "2031-02-30T07:00:00Z"],
+    ["startAt", "invalid", "2999-12-31T23:00:00-03:00"],
     ["title", "too_long", "a".repeat(81)],
     ["description", "too_long", "a".repeat(1001)],
     ["city", "invalid", "Atlantis"],
