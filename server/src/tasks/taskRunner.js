@@ -5,6 +5,18 @@ const CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
 const LOG_METHODS = { error: "error", warning: "warn", info: "debug", debug: "trace" };
 
+const WORKER_SETTINGS = {
+  // Without batching, a failure to record a task's result is an unhandled rejection.
+  completeJobBatchDelay: 20,
+  failJobBatchDelay: 0,
+  // Each new task wakes every runner of every process. The delay keeps those that it is not for
+  // from querying the queue once per task.
+  localQueue: {
+    size: 2 * CONCURRENCY,
+    refetchDelay: { durationMs: 100, threshold: CONCURRENCY },
+  },
+};
+
 /** Adapts `logger` for graphile-worker. Its metadata is dropped because it holds task payloads. */
 export function createWorkerLogger(logger) {
   return new Logger(() => (level, message) => logger[LOG_METHODS[level]](message));
@@ -24,8 +36,7 @@ export function startTaskRunner(dependencies, tasks) {
     concurrency: CONCURRENCY,
     logger: createWorkerLogger(logger),
     noHandleSignals: true,
-    // Without batching, a failure to record a task's result is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    preset: { worker: WORKER_SETTINGS },
   };
   let workerPool;
   let isStopped = false;
