@@ -10,7 +10,7 @@ function RatingValue({ user }) {
   const { t } = useTranslation();
   const { formatRating } = useFormatters();
 
-  if (user.ratingCount === 0) return <AppText variant="caption">{t("common.newMember")}</AppText>;
+  if (user.ratingCount === 0) return <AppText variant="label">{t("common.newMember")}</AppText>;
 
   const rating = formatRating(user.ratingAvg);
   return (
@@ -29,14 +29,12 @@ function RatingValue({ user }) {
 
 /** The average rating and review count of `user`, then `suffix`. A deleted user has no rating. */
 export default function RatingSummary({ user, suffix, className = "" }) {
-  const hasRating = !isDeletedUser(user);
-
   return (
-    <View className={`flex-row flex-wrap items-center gap-x-1 ${className}`}>
-      {hasRating ? <RatingValue user={user} /> : null}
+    <View className={`flex-row flex-wrap items-center gap-x-2.5 ${className}`}>
+      {isDeletedUser(user) ? null : <RatingValue user={user} />}
       {suffix ? (
         <AppText variant="caption" className="shrink">
-          {hasRating ? `· ${suffix}` : suffix}
+          {suffix}
         </AppText>
       ) : null}
     </View>
