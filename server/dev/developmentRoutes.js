@@ -1,7 +1,6 @@
 import express, { Router } from "express";
 import sql from "sql-template-tag";
 import { queryRows } from "../src/db/query.js";
-import { ApiError } from "../src/http/apiError.js";
 import { getRequestLanguage } from "../src/http/authentication.js";
 import { compileValidator } from "../src/http/schemaValidation.js";
 import { insertSession } from "../src/modules/auth/sessionQueries.js";
@@ -52,8 +51,8 @@ export function createDevelopmentRouter(dependencies) {
 
   router.get("/dev/sign-in-code", (request, response) => {
     const signInCode = mailer.findSignInCode(request.query.email);
-    if (!signInCode) throw new ApiError("not_found");
-    response.json(signInCode);
+    if (signInCode) response.json(signInCode);
+    else response.status(204).end();
   });
 
   router.get("/dev/mail", (_request, response) => {
