@@ -5,11 +5,14 @@ import { Platform } from "react-native";
 import App from "@/app/App";
 import { createAppStore } from "@/store/createAppStore";
 
+import { reportFontScale } from "./browser/fontScale";
 import PhoneFrame from "./browser/PhoneFrame";
 import { createDevelopmentServices } from "./createDevelopmentServices";
 import DeveloperPanel from "./panel/DeveloperPanel";
 
 const Frame = Platform.OS === "web" ? PhoneFrame : Fragment;
+
+if (Platform.OS === "web") reportFontScale();
 
 const services = createDevelopmentServices();
 const { store } = createAppStore(services);

@@ -46,6 +46,8 @@ export async function applyVariant(page, variant) {
   await page.setViewportSize(viewport);
   await page.evaluate((scale) => {
     document.body.style.textSizeAdjust = `${scale * 100}%`;
+    // The app reads its font scale with the window's dimensions.
+    window.visualViewport.dispatchEvent(new Event("resize"));
   }, textScale);
 
   if (!(await page.evaluate(() => navigator.languages[0])).startsWith(language)) {
