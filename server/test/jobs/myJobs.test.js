@@ -54,6 +54,18 @@ test("moves a job to the past section once the user has rated it", async () => {
   expect(response.body.items).toMatchObject([{ section: "past" }]);
 });
 
+test.each([
+  ["owner", "assignee"],
+  ["assignee", "owner"],
+])("does not prompt the %s to rate a deleted %s", async (viewerRole, deletedRole) => {
+  const users = await createCompletedJob();
+  await users[deletedRole].delete("/me").expect(204);
+
+  const response = await users[viewerRole].get("/me/jobs");
+
+  expect(response.body.items).toMatchObject([{ section: "past", nextAction: null }]);
+});
+
 test.each(["given", "taken", "applied"])("filters by relation=%s", async (relation) => {
   const user = await createUser();
   await createOpenJob({ owner: user, title: "given" });

@@ -47,6 +47,18 @@ test.each([
   expect(response.body).toMatchObject({ status: 400, errors: [{ field }] });
 });
 
+test.each([
+  ["owner", "assignee"],
+  ["assignee", "owner"],
+])("refuses a review by the %s of a deleted %s", async (authorRole, targetRole) => {
+  const { job, ...users } = await createCompletedJob();
+  await users[targetRole].delete("/me").expect(204);
+
+  const response = await users[authorRole].post(`/jobs/${job.id}/rate`, { stars: 1 });
+
+  expect(response.body).toMatchObject({ status: 409, code: "job_status_conflict" });
+});
+
 test("an edit on the seventh day replaces the stars in the average", async () => {
   const { owner, assignee, review } = await createReview({ stars: 5 });
   clock.advance({ days: 7 });

@@ -2,6 +2,12 @@ import { isSameTurkeyDay } from "../../utils/turkeyTime.js";
 
 const checkNotExpired = (job) => (job.isExpired ? "job_expired" : null);
 
+function checkCanRate({ myReview, owner, assignment }) {
+  if (myReview) return "already_rated";
+  // A deleted user has no profile that could show the review.
+  return owner.deleted || assignment.assignee.deleted ? "job_status_conflict" : null;
+}
+
 /**
  * The job lifecycle. A user in one of `roles` may perform an action on a job whose status is in
  * `from`, unless `check` returns an error code. An action without `to` leaves the status unchanged.
@@ -44,11 +50,7 @@ export const JOB_TRANSITIONS = {
     check: (job) => (job.assignment.completionRejectionNote ? "completion_already_rejected" : null),
   },
   "confirm-done": { roles: ["owner"], from: ["done_claimed"], to: "completed" },
-  rate: {
-    roles: ["owner", "assignee"],
-    from: ["completed"],
-    check: (job) => (job.myReview ? "already_rated" : null),
-  },
+  rate: { roles: ["owner", "assignee"], from: ["completed"], check: checkCanRate },
 };
 
 function getStatusError(job, action) {

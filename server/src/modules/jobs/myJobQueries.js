@@ -46,6 +46,9 @@ function buildNextActionSql({ userId, now }) {
       WHEN jobs.relation <> 'applied' AND jobs.status = 'completed'
         AND jobs.closed_at > ${promptSince}
         AND (SELECT id FROM reviews WHERE job_id = jobs.id AND author_id = ${userId}) IS NULL
+        AND NOT EXISTS (
+          SELECT FROM users WHERE id IN (jobs.owner_id, jobs.assignee_id) AND deleted_at IS NOT NULL
+        )
         THEN 'rate'
     END`;
 }
