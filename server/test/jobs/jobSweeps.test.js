@@ -86,6 +86,20 @@ describe("at 18:00 on the day before", () => {
     expect(await fetchNotificationTypes(owner)).toEqual([]);
   });
 
+  test.each([
+    ["2030-03-04T23:59:00+03:00", ["job_reminder", "job_assigned"]],
+    ["2030-03-05T00:00:00+03:00", ["job_assigned"]],
+  ])(
+    "a sweep that is delayed until %s leaves the assignee with %j",
+    async (time, expectedTypes) => {
+      const { assignee } = await createAssignedJob();
+
+      await sweepAt(time);
+
+      expect(await fetchNotificationTypes(assignee)).toEqual(expectedTypes);
+    },
+  );
+
   test("warns the owner when the assignee has not acknowledged", async () => {
     const { owner } = await createAssignedJob();
 

@@ -1,6 +1,7 @@
 import sql, { raw } from "sql-template-tag";
 import { queryRow, queryRows } from "../../db/query.js";
 import { runInTransaction } from "../../db/transaction.js";
+import { getStartOfTurkeyDay } from "../../utils/turkeyTime.js";
 import { notifyUsers } from "../notifications/notificationService.js";
 import { getJobState } from "./jobDetail.js";
 import { applyJobTransition } from "./jobTransitionService.js";
@@ -49,7 +50,8 @@ function listEveningNotifications(job) {
 export function sendEveningReminders(dependencies) {
   return sweepDueJobs(dependencies, "reminder_at", async (client, job, now) => {
     await clearDeadline(client, job.id, "reminder_at");
-    if (job.startAt <= now) return;
+    // The texts say "tomorrow", which is false once an outage has delayed them past midnight.
+    if (getStartOfTurkeyDay(job.startAt) <= now) return;
 
     for (const notification of listEveningNotifications(job)) {
       await notifyUsers(client, { ...notification, jobId: job.id, actorId: null, now });
