@@ -65,6 +65,18 @@ test("keeps one report, with the latest reason, for a repeated request", async (
   expect(await selectReports(reporter)).toMatchObject([{ reason: "client_details" }]);
 });
 
+test.each([
+  [undefined, "Names the client"],
+  ["Also in the title", "Also in the title"],
+])("a repeated report with the note %j stores %j", async (note, expectedNote) => {
+  const { reporter, ids } = await createTargets();
+  await postReport(reporter, "job", ids.job, { note: "Names the client" });
+
+  await postReport(reporter, "job", ids.job, { note });
+
+  expect(await selectReports(reporter)).toMatchObject([{ note: expectedNote }]);
+});
+
 test("accepts a report against a user who has blocked the reporter", async () => {
   const { author, reporter, ids } = await createTargets();
   await author.put(`/me/blocks/${reporter.id}`).expect(204);

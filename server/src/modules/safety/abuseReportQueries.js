@@ -20,7 +20,10 @@ export async function findReportedUserId(database, report) {
   return row?.id;
 }
 
-/** Stores `report`, replacing the reporter's unresolved report of the same target. */
+/**
+ * Stores `report`, or updates the reporter's unresolved report of the same target. An empty `note`
+ * keeps the stored one.
+ */
 export async function upsertAbuseReport(database, report) {
   const { reporterId, targetType, targetId, reportedUserId, reason, note, now } = report;
   await queryRows(
@@ -31,7 +34,8 @@ export async function upsertAbuseReport(database, report) {
       VALUES
         (${reporterId}, ${targetType}, ${targetId}, ${reportedUserId}, ${reason}, ${note}, ${now})
       ON CONFLICT (reporter_id, target_type, target_id) WHERE resolved_at IS NULL
-      DO UPDATE SET reason = excluded.reason, note = excluded.note`,
+      DO UPDATE SET
+        reason = excluded.reason, note = coalesce(nullif(excluded.note, ''), abuse_reports.note)`,
   );
 }
 
