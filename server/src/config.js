@@ -63,6 +63,7 @@ const SETTINGS = {
   LIMIT_THREADS: positiveInteger({ default: 100 }),
   LIMIT_MESSAGES: positiveInteger({ default: 1000 }),
   LIMIT_UPLOADS: positiveInteger({ default: 200 }),
+  LIMIT_PURCHASES: positiveInteger({ default: 300 }),
   LIMIT_REPORTS: positiveInteger({ default: 30 }),
   LIMIT_EXPORTS: positiveInteger({ default: 20 }),
 };

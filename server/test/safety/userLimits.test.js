@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { buildFakeReceipt } from "../../dev/fakeReceiptValidators.js";
 import { uploadAttachment } from "../support/attachmentFactories.js";
 import {
   buildJobInput,
@@ -7,7 +8,7 @@ import {
   createOpenJob,
 } from "../support/jobFactories.js";
 import { buildMessageInput, createJobThread } from "../support/messageFactories.js";
-import { config } from "../support/testServer.js";
+import { clock, config } from "../support/testServer.js";
 import { createUser, createUsers } from "../support/userFactories.js";
 
 /** By setting: a function that performs the limited action once as `user`. */
@@ -29,6 +30,10 @@ const ACTIONS = {
   async limitUploads(user) {
     const { job } = await createAssignedJob({ owner: user });
     return uploadAttachment(user, job);
+  },
+  limitPurchases(user) {
+    const purchase = { productId: "no_ads_1m", userId: user.id, purchasedAt: clock.now() };
+    return user.post("/purchases", { platform: "android", receipt: buildFakeReceipt(purchase) });
   },
   async limitReports(user) {
     const { id: targetId } = await createUser();

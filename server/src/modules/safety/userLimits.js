@@ -7,6 +7,7 @@ const USER_LIMITS = {
   createThread: { configKey: "limitThreads", windowSeconds: secondsInDay },
   sendMessage: { configKey: "limitMessages", windowSeconds: secondsInHour },
   upload: { configKey: "limitUploads", windowSeconds: secondsInDay },
+  submitPurchase: { configKey: "limitPurchases", windowSeconds: secondsInHour },
   report: { configKey: "limitReports", windowSeconds: secondsInDay },
   export: { configKey: "limitExports", windowSeconds: secondsInDay },
 };
