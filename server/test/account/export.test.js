@@ -1,4 +1,8 @@
 import { beforeAll, expect, test } from "vitest";
+import { grantEntitlement } from "../support/membershipFactories.js";
+import { createMessage } from "../support/messageFactories.js";
+import { createUser, createUsers } from "../support/userFactories.js";
+import { createVenue, startPresence } from "../support/venueFactories.js";
 import { createActiveUsers, PERSONAL_FIELDS } from "./accountFixture.js";
 
 let user;
@@ -24,6 +28,27 @@ test("contains what the user wrote", async () => {
     uploadedFiles: [{ fileName: "PrivateToUser.pdf" }],
     abuseReports: [{ note: "PrivateToUser report" }],
   });
+});
+
+test("contains the stored language", async () => {
+  const turkishUser = await createUser({ language: "tr" });
+
+  const { body } = await turkishUser.get("/me/export");
+
+  expect(body.profile.language).toBe("tr");
+});
+
+test("contains the venue at which the user was contacted", async () => {
+  const [presentUser, sender] = await createUsers(2);
+  const venue = await createVenue();
+  await startPresence(presentUser, venue);
+  await grantEntitlement(sender, "mapContact");
+  const { body: thread } = await sender.post("/threads", { userId: presentUser.id });
+  await createMessage(sender, thread);
+
+  const { body } = await presentUser.get("/me/export");
+
+  expect(body.threads).toMatchObject([{ counterpartId: sender.id, venueName: venue.name }]);
 });
 
 test("has rows in every section for a user of every feature", async () => {

@@ -11,7 +11,7 @@ export function createAccountRouter(dependencies) {
   });
 
   router.get("/me/export", async ({ user }, response) => {
-    response.json(await exportAccount(dependencies, user.id));
+    response.json(await exportAccount(dependencies, { userId: user.id, language: user.language }));
   });
 
   return router;

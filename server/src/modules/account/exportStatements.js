@@ -56,6 +56,11 @@ function buildJobStatements(userId) {
 
 function buildAccountStatements(userId) {
   return {
+    threads: sql`
+      SELECT id, job_id AS "jobId", venue_name AS "venueName", last_at AS "lastAt",
+        coalesce(nullif(first_member_id, user_id), second_member_id) AS "counterpartId"
+      FROM thread_members JOIN threads ON threads.id = thread_id
+      WHERE user_id = ${userId} AND listed_at IS NOT NULL ORDER BY listed_at`,
     sentMessages: sql`
       SELECT thread_id AS "threadId", text, sent_at AS "sentAt"
       FROM thread_members JOIN messages USING (thread_id)
