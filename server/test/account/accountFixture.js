@@ -1,5 +1,10 @@
 import { createAttachment } from "../support/attachmentFactories.js";
-import { createAssignedJob, createCompletedJob } from "../support/jobFactories.js";
+import {
+  createApplication,
+  createAssignedJob,
+  createCompletedJob,
+  createOpenJob,
+} from "../support/jobFactories.js";
 import { followCities, grantEntitlement } from "../support/membershipFactories.js";
 import { createMessage, registerDevice } from "../support/messageFactories.js";
 import { getWrongCode, requestCode, verifyCode } from "../support/signIn.js";
@@ -46,6 +51,9 @@ async function createActivity(user, { colleague, label }) {
 
   const { job: completedJob } = await createCompletedJob({ owner: user, assignee: colleague });
   await user.post(`/jobs/${completedJob.id}/rate`, { stars: 4 }).expect(201);
+
+  const { job: openJob } = await createOpenJob();
+  await createApplication(user, openJob, { message: `${label} application` });
 
   const { id: targetId } = await createUser();
   const report = { targetType: "user", targetId, reason: "spam", note: `${label} report` };

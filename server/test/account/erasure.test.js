@@ -55,7 +55,7 @@ test("keeps the user's id only in shared history, purchases and short-lived rows
   ]);
 });
 
-test("erases the user's notes, case details, files and push token", async () => {
+test("erases the user's notes, case details, files, application messages and push token", async () => {
   const { user } = await createActiveUsers();
 
   await user.delete("/me");

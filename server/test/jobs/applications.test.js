@@ -32,6 +32,15 @@ describe("applying", () => {
     expect(response.body).toMatchObject({ status: 409, code: "already_applied" });
   });
 
+  test("refuses a message over 300 characters", async () => {
+    const { job } = await createOpenJob();
+    const applicant = await createUser();
+
+    const response = await applicant.post(`/jobs/${job.id}/apply`, { message: "a".repeat(301) });
+
+    expect(response.body.errors).toMatchObject([{ field: "message", code: "too_long" }]);
+  });
+
   test("refuses the owner", async () => {
     const { owner, job } = await createOpenJob();
 

@@ -3,11 +3,13 @@ import { createAttachment } from "../support/attachmentFactories.js";
 import {
   createClaimedJob,
   createCompletedJob,
+  fetchJob,
   fetchNotificationTypes,
 } from "../support/jobFactories.js";
 import { registerDevice } from "../support/messageFactories.js";
 import { runPendingTasks } from "../support/tasks.js";
 import { pushGateway } from "../support/testServer.js";
+import { createUser } from "../support/userFactories.js";
 
 const OWNER_ACTIONS = [
   ["file", (owner, job) => createAttachment(owner, job)],
@@ -61,4 +63,15 @@ test("a blocked owner's rejection of the claim ends the assignment", async () =>
   const response = await owner.post(`/jobs/${job.id}/reject-completion`, { note: "No record." });
 
   expect(response.body).toMatchObject({ status: "open", assigneeId: null });
+});
+
+test.each(["owner", "assignee"])("a block hides the other's phone from the %s", async (role) => {
+  const owner = await createUser({ phone: "05320000001" });
+  const assignee = await createUser({ phone: "05320000002" });
+  const { job, ...users } = await createCompletedJob({ owner, assignee });
+
+  await assignee.put(`/me/blocks/${owner.id}`).expect(204);
+
+  const { assignment } = await fetchJob(users[role], job);
+  expect(assignment.counterpartPhone).toBeNull();
 });
