@@ -4,11 +4,16 @@ const APPLICATION_ID = "com.yerime.app";
 const BRAND_COLOR = "#B3202C";
 const SPLASH_COLOR = "#181818";
 
+// iOS needs two keys that the app's own code never uses. App Store Connect rejects a build without
+// the motion key, because expo-location links Core Motion. The share sheet's Save Image action runs
+// with the app's permission to add photos.
 const USAGE_DESCRIPTIONS = {
   en: {
     NSCameraUsageDescription: "Yerime uses the camera to photograph documents you attach to a job.",
     NSLocationWhenInUseUsageDescription:
       "Yerime uses your location to show nearby venues and to confirm that you are at the one you choose. Your location is not stored.",
+    NSMotionUsageDescription: "Yerime does not read or store your motion activity.",
+    NSPhotoLibraryAddUsageDescription: "Yerime adds an attachment to your photos when you save it.",
     NSPhotoLibraryUsageDescription: "Yerime uses the photos you choose as attachments to a job.",
   },
   tr: {
@@ -16,6 +21,8 @@ const USAGE_DESCRIPTIONS = {
       "Yerime, göreve ekleyeceğiniz belgelerin fotoğrafını çekmek için kamerayı kullanır.",
     NSLocationWhenInUseUsageDescription:
       "Yerime, yakındaki görev yerlerini göstermek ve seçtiğiniz yerde olduğunuzu doğrulamak için konumunuzu kullanır. Konumunuz saklanmaz.",
+    NSMotionUsageDescription: "Yerime, hareket verilerinizi okumaz ve saklamaz.",
+    NSPhotoLibraryAddUsageDescription: "Yerime, kaydettiğiniz ekleri fotoğraf arşivinize ekler.",
     NSPhotoLibraryUsageDescription: "Yerime, seçtiğiniz fotoğrafları göreve ek olarak yükler.",
   },
 };
@@ -64,7 +71,6 @@ module.exports = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: BRAND_COLOR }],

@@ -26,6 +26,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 const EXPECTED_IOS_USAGE_KEYS = [
   "NSCameraUsageDescription",
   "NSLocationWhenInUseUsageDescription",
+  "NSMotionUsageDescription",
+  "NSPhotoLibraryAddUsageDescription",
   "NSPhotoLibraryUsageDescription",
 ];
 // expo-dev-client adds this key, and its build phase removes it from a release build.
