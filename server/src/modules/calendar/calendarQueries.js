@@ -1,5 +1,6 @@
 import { subHours } from "date-fns/subHours";
-import sql, { join } from "sql-template-tag";
+import sql from "sql-template-tag";
+import { joinConditions } from "../../db/conditions.js";
 import { queryRow, queryRows } from "../../db/query.js";
 import { createPage, decodeCursor } from "../../http/pagination.js";
 import { buildJobSummaryColumnsSql } from "../jobs/jobFragments.js";
@@ -53,7 +54,7 @@ async function selectCalendarItems(database, { userId, now, conditions, limit })
           ) AS alarm
         ) AS alarms
       FROM (${buildCalendarJobsSql({ userId, now })}) AS jobs
-      WHERE ${join([sql`true`, ...conditions], " AND ")}
+      WHERE ${joinConditions(conditions)}
       ORDER BY jobs.start_at, jobs.id
       LIMIT ${limit}`,
   );
@@ -66,7 +67,7 @@ export async function listCalendarItems(database, { userId, now, from, to, curso
     from && sql`jobs.start_at >= ${new Date(from)}`,
     to && sql`jobs.start_at < ${new Date(to)}`,
     after && sql`(jobs.start_at, jobs.id) > (${after[0]}, ${after[1]})`,
-  ].filter(Boolean);
+  ];
 
   const items = await selectCalendarItems(database, { userId, now, conditions, limit: limit + 1 });
   return createPage(items, limit, (item) => [item.startAt, item.id]);

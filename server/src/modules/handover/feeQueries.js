@@ -1,4 +1,5 @@
-import sql, { join, raw } from "sql-template-tag";
+import sql, { raw } from "sql-template-tag";
+import { joinConditions } from "../../db/conditions.js";
 import { queryRow, queryRows } from "../../db/query.js";
 import { createPage, decodeCursor } from "../../http/pagination.js";
 import { buildJobSummarySql } from "../jobs/jobFragments.js";
@@ -26,7 +27,7 @@ function selectFees(database, { userId, now, conditions, limit }) {
         (SELECT ${buildUserSummarySql("users")} FROM users WHERE id = counterpart_id) AS counterpart,
         (SELECT iban FROM users WHERE id = counterpart_id AND direction = 'payable') AS iban
       FROM (${buildFeesSql(userId)}) AS fees
-      WHERE ${join([sql`true`, ...conditions], " AND ")}
+      WHERE ${joinConditions(conditions)}
       ORDER BY done_claimed_at DESC, fees.id DESC
       LIMIT ${limit}`,
   );
@@ -37,7 +38,7 @@ export async function listFees(database, { userId, now, direction, cursor, limit
   const conditions = [
     direction && sql`direction = ${direction}`,
     before && sql`(done_claimed_at, fees.id) < (${before[0]}, ${before[1]})`,
-  ].filter(Boolean);
+  ];
 
   const fees = await selectFees(database, { userId, now, conditions, limit: limit + 1 });
   return createPage(fees, limit, (fee) => [fee.claimedAt, fee.assignmentId]);

@@ -1,4 +1,5 @@
-import sql, { join } from "sql-template-tag";
+import sql from "sql-template-tag";
+import { joinConditions } from "../../db/conditions.js";
 import { queryRows } from "../../db/query.js";
 import { createPage, decodeCursor } from "../../http/pagination.js";
 import { buildOpenJobColumnsSql, buildOpenJobFilterSql } from "./jobFragments.js";
@@ -17,7 +18,7 @@ export async function listOpenJobs(database, { viewerId, now, filters }) {
     to && sql`jobs.start_at < ${new Date(to)}`,
     q && sql`(build_search_query(${q}) IS NULL OR jobs.search_vector @@ build_search_query(${q}))`,
     after && sql`(jobs.start_at, jobs.id) > (${after[0]}, ${after[1]})`,
-  ].filter(Boolean);
+  ];
 
   // This is the busiest query, and pg parses one JSON column a quarter faster than 15 typed ones.
   const rows = await queryRows(
@@ -27,7 +28,7 @@ export async function listOpenJobs(database, { viewerId, now, filters }) {
       FROM jobs
       JOIN users AS owner ON owner.id = jobs.owner_id
       CROSS JOIN LATERAL (SELECT ${buildOpenJobColumnsSql({ viewerId, now })}) AS job
-      WHERE ${join(conditions, " AND ")}
+      WHERE ${joinConditions(conditions)}
       ORDER BY jobs.start_at, jobs.id
       LIMIT ${limit + 1}`,
     // The best index for a search depends on its words, so each one is planned anew.
