@@ -1,4 +1,5 @@
-import sql, { empty, join } from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
+import { joinConditions } from "../../db/conditions.js";
 import { queryRow, queryRows } from "../../db/query.js";
 import { ApiError } from "../../http/apiError.js";
 import { buildOpenJobFilterSql } from "../jobs/jobFragments.js";
@@ -9,14 +10,12 @@ const PRESENT_USER_LIMIT = 6;
 const VIEWPORT_GRID_SIZE = 8;
 
 function buildFilterSql({ bounds, kind, searchText }) {
-  const conditions = [
-    sql`true`,
+  return joinConditions([
     bounds && sql`venues.lat BETWEEN ${bounds.south} AND ${bounds.north}`,
     bounds && sql`venues.lng BETWEEN ${bounds.west} AND ${bounds.east}`,
     kind && sql`venues.kind = ${kind}`,
     searchText && sql`venues.search_vector @@ build_search_query(${searchText})`,
-  ];
-  return join(conditions.filter(Boolean), " AND ");
+  ]);
 }
 
 function buildPresenceCountSql(viewer) {
@@ -35,14 +34,12 @@ function buildPresentUsersSql(viewer) {
 }
 
 function buildNearestVenuesSql({ filter, origin, limit, viewer }) {
-  // Planar distance, which within one country sorts as the great-circle distance does.
-  const longitudeScale = Math.cos((origin.lat * Math.PI) / 180);
   return sql`
     SELECT *, ${buildPresenceCountSql(viewer)} AS presence_count,
-      point((lng - ${origin.lng}) * ${longitudeScale}, lat) <-> point(0, ${origin.lat}) AS sort_key
+      project_to_mercator(lat, lng) <-> project_to_mercator(${origin.lat}, ${origin.lng}) AS sort_key
     FROM venues
     WHERE ${buildFilterSql(filter)}
-    ORDER BY sort_key, id
+    ORDER BY sort_key
     LIMIT ${limit}`;
 }
 
