@@ -1,4 +1,5 @@
-import { useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { Platform } from "react-native";
 
 import { useIsOffline } from "@/contexts/OfflineContext";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -7,6 +8,7 @@ const STYLE_URLS = {
   light: "mapbox://styles/mapbox/light-v11",
   dark: "mapbox://styles/mapbox/dark-v11",
 };
+const ANDROID_STYLE_TIMEOUT_MS = 10_000;
 
 function createFallbackStyle(color) {
   const layer = { id: "background", type: "background", paint: { "background-color": color } };
@@ -28,6 +30,20 @@ export function useMapboxStyle() {
     setFailure(null);
   }
 
+  const handleLoadingError = useCallback(() => {
+    // After the style has loaded, the error concerns a tile and the markers are unaffected.
+    if (loadedStyleUrl.current === styleUrl) return;
+    loadedStyleUrl.current = null;
+    setFailure({ styleUrl, isOffline });
+  }, [isOffline, styleUrl]);
+
+  // @rnmapbox/maps 10.3 never calls `onMapLoadingError` on Android.
+  useEffect(() => {
+    if (Platform.OS !== "android" || failure) return undefined;
+    const timeoutId = setTimeout(handleLoadingError, ANDROID_STYLE_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [failure, handleLoadingError]);
+
   return useMemo(() => {
     if (failure) return { styleJSON: createFallbackStyle(colors.surfaceMuted) };
     return {
@@ -35,12 +51,7 @@ export function useMapboxStyle() {
       onDidFinishLoadingStyle() {
         loadedStyleUrl.current = styleUrl;
       },
-      onMapLoadingError() {
-        // After the style has loaded, the error concerns a tile and the markers are unaffected.
-        if (loadedStyleUrl.current === styleUrl) return;
-        loadedStyleUrl.current = null;
-        setFailure({ styleUrl, isOffline });
-      },
+      onMapLoadingError: handleLoadingError,
     };
-  }, [colors, failure, isOffline, styleUrl]);
+  }, [colors, failure, handleLoadingError, styleUrl]);
 }
