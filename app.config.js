@@ -2,6 +2,7 @@ const { version } = require("./package.json");
 
 const APPLICATION_ID = "com.yerime.app";
 const BRAND_COLOR = "#B3202C";
+const DARK_ACCENT_COLOR = "#FF8D94";
 const SPLASH_COLOR = "#181818";
 
 // iOS needs two keys that the app's own code never uses. App Store Connect rejects a build without
@@ -79,5 +80,8 @@ module.exports = {
       "expo-splash-screen",
       { image: "./assets/images/splash-icon.png", imageWidth: 120, backgroundColor: SPLASH_COLOR },
     ],
+    // Applies on the splash screen, before the app's own StatusBar has mounted.
+    ["expo-status-bar", { style: "light" }],
+    ["./config/withAndroidAccentColor", { light: BRAND_COLOR, dark: DARK_ACCENT_COLOR }],
   ],
 };

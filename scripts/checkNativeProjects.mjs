@@ -1,5 +1,5 @@
-// Runs the config plugins in a temporary copy of the project and checks the permissions of the
-// generated Android and iOS projects. It needs neither platform's SDK.
+// Runs the config plugins in a temporary copy of the project and checks the permissions and
+// system colours of the generated Android and iOS projects. It needs neither platform's SDK.
 import assert from "node:assert/strict";
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -82,9 +82,18 @@ function checkIosUsageDescriptions(projectDirectory) {
   }
 }
 
+function checkSystemColors(projectDirectory) {
+  const readProjectFile = (fileName) => readFileSync(path.join(projectDirectory, fileName), "utf8");
+
+  assert.match(readProjectFile("ios/Yerime/Info.plist"), /UIStatusBarStyleLightContent/);
+  for (const fileName of ["values/styles.xml", "values/colors.xml", "values-night/colors.xml"]) {
+    assert.match(readProjectFile(`android/app/src/main/res/${fileName}`), /name="colorAccent"/);
+  }
+}
+
 const projectDirectory = mkdtempSync(path.join(tmpdir(), "yerime-prebuild-"));
 try {
-  for (const name of ["app.config.js", "assets", "package.json"]) {
+  for (const name of ["app.config.js", "assets", "config", "package.json"]) {
     cpSync(name, path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(path.resolve("node_modules"), path.join(projectDirectory, "node_modules"));
@@ -92,7 +101,8 @@ try {
 
   assert.deepEqual(await listAndroidPermissions(projectDirectory), EXPECTED_ANDROID_PERMISSIONS);
   checkIosUsageDescriptions(projectDirectory);
-  console.log("The Android permissions and the iOS usage descriptions are as expected.");
+  checkSystemColors(projectDirectory);
+  console.log("The permissions, usage descriptions and system colours are as expected.");
 } finally {
   rmSync(projectDirectory, { recursive: true });
 }
