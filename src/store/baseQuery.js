@@ -8,6 +8,12 @@ import { isConnectionError } from "@/utils/errorMessages";
 /** What a reverse proxy answers when the API is down, and the API when its database is. */
 const UNAVAILABLE_STATUSES = [502, 503, 504];
 
+/** axios passes a body that is not JSON on as a string, such as the maintenance page of a proxy. */
+function toQueryResult({ status, data }) {
+  if (status === 204) return { data: null };
+  return typeof data === "string" ? { error: { status, code: "unexpected_response" } } : { data };
+}
+
 /** @returns {import("@/utils/errorMessages").RequestError} */
 function toRequestError({ code, response }) {
   if (!response) return { code: code === AxiosError.ETIMEDOUT ? "timeout" : "needs_connection" };
@@ -42,8 +48,7 @@ export async function sendApiRequest(request, queryApi) {
     ...request.headers,
   };
   try {
-    const response = await services.httpClient.request({ signal, ...request, headers });
-    return { data: response.status === 204 ? null : response.data };
+    return toQueryResult(await services.httpClient.request({ signal, ...request, headers }));
   } catch (axiosError) {
     const error = toRequestError(axiosError);
     if (!signal.aborted) reportFailure(error, token, queryApi);

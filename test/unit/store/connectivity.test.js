@@ -38,6 +38,18 @@ test.each([
   expect(error).toEqual(expectedError);
 });
 
+test.each(["<html>Maintenance</html>", '{"items":[{"id"', ""])(
+  "a 200 with the body %j is an error",
+  async (data) => {
+    const { store, services } = await startTestStore();
+    jest.spyOn(services.httpClient, "request").mockResolvedValue({ status: 200, data });
+
+    const { error } = await sendRequest(store);
+
+    expect(error).toEqual({ status: 200, code: "unexpected_response" });
+  },
+);
+
 test.each([
   ["is unreachable", throwNetworkError],
   ["is down behind its proxy", () => throwHttpError(502, "<html>")],

@@ -87,6 +87,17 @@ describe("a session", () => {
     expect(getStatus(store)).toBe("active");
   });
 
+  test("keeps its drafts when a proxy answers for the profile with a page", async () => {
+    const { store, services } = await startStoreWithUserData();
+    jest
+      .spyOn(services.httpClient, "request")
+      .mockResolvedValueOnce({ status: 200, data: "<html>Maintenance</html>" });
+
+    await store.dispatch(fetchMe());
+
+    expect(selectDraft(store.getState(), THREAD_ID)).toBe(DRAFT_TEXT);
+  });
+
   test("is suspended by any request that the server refuses for that reason", async () => {
     const handlers = { "GET /jobs/{id}": () => throwProblem("account_suspended") };
     const { store } = await startTestStore({ handlers });
