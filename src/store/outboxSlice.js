@@ -34,10 +34,12 @@ export const outboxSlice = createSlice({
       delete state.drafts[message.threadId];
     },
     messageRefused(state, { payload: { clientMessageId, errorCode } }) {
-      findMessage(state, clientMessageId).errorCode = errorCode;
+      const message = findMessage(state, clientMessageId);
+      if (message) message.errorCode = errorCode;
     },
     messageRetried(state, { payload: { clientMessageId } }) {
-      delete findMessage(state, clientMessageId).errorCode;
+      const message = findMessage(state, clientMessageId);
+      if (message) delete message.errorCode;
     },
     messageDiscarded: removeMessage,
   },

@@ -1,5 +1,7 @@
 import {
   draftChanged,
+  messageDiscarded,
+  messageRetried,
   queueMessage,
   selectDraft,
   selectNextWaitingMessage,
@@ -11,6 +13,7 @@ import { signOut, startSession } from "@/store/sessionThunks";
 import { createId } from "../fixtures/ids";
 import { buildThread } from "../fixtures/messages";
 import { buildMe } from "../fixtures/users";
+import { flushPromises } from "../support/flushPromises";
 import { startTestStore, waitForState } from "../support/startTestStore";
 
 const thread = buildThread();
@@ -80,6 +83,29 @@ test("keeps a refused message without blocking the next one", async () => {
     { text: "Refused", errorCode: "validation_failed" },
   ]);
   expect(getStoredTexts()).toEqual(["Accepted"]);
+});
+
+test("sends the next message after the refusal of one that was deleted in flight", async () => {
+  const { store, socketServer, queueTexts, getStoredTexts, setOnline } = await startOutbox();
+  await setOnline(false);
+  queueTexts("Deleted", "Accepted");
+  socketServer.handleMessageSend.mockImplementationOnce(({ clientMessageId }) => {
+    store.dispatch(messageDiscarded({ clientMessageId }));
+    return { error: { status: 403, code: "thread_read_only" } };
+  });
+
+  await setOnline(true);
+  await flushPromises();
+
+  expect(getStoredTexts()).toEqual(["Accepted"]);
+});
+
+test("ignores a retry of a message that has left the outbox", async () => {
+  const { store } = await startOutbox();
+
+  store.dispatch(messageRetried({ clientMessageId: createId() }));
+
+  expect(selectOutboxMessages(store.getState())).toEqual([]);
 });
 
 test("keeps a draft across a restart", async () => {
