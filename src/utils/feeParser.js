@@ -1,3 +1,5 @@
+import { removeInvisibleCharacters } from "@/utils/turkishText";
+
 const CURRENCY_PATTERN = /^(?:₺|TL|TRY)\s*|\s*(?:₺|TL\.?|TRY|l[iİ]ra)$/gi;
 /** Petitions and receipts close an amount with a dash: "2.500.-TL" or "2.500,00-TL". */
 const CLOSING_DASH_PATTERN = /[.,]?-$/;
@@ -12,7 +14,7 @@ const LIRA_PATTERN = /^(?:\d+|[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*)$/;
  * @returns {number | null} The amount in kuruş, or null if `text` is empty or ambiguous.
  */
 export function parseFee(text) {
-  const amountText = text
+  const amountText = removeInvisibleCharacters(text)
     .trim()
     .replace(/\s+/g, " ")
     .replace(CURRENCY_PATTERN, "")
