@@ -1,18 +1,20 @@
+import { addAlarmListeners } from "@/store/alarmListeners";
 import { addCacheListeners } from "@/store/cacheListeners";
-import { addCalendarListeners } from "@/store/calendarListeners";
 import { addConnectivityListeners } from "@/store/connectivityListeners";
 import { addLifecycleListeners } from "@/store/lifecycleListeners";
 import { addMembershipListeners } from "@/store/membershipListeners";
 import { addMessageListeners } from "@/store/messageListeners";
 import { addNotificationListeners } from "@/store/notificationListeners";
-import { addOfflineJobListeners } from "@/store/offlineJobs";
+import { addOfflineJobListeners } from "@/store/offlineJobListeners";
 import { addOutboxListeners } from "@/store/outboxListeners";
+import { addPageTruncationListeners } from "@/store/pageTruncation";
 import { addPrivateDataListeners } from "@/store/privateDataListeners";
 import { addPushListeners } from "@/store/pushListeners";
 import { addPushTokenListeners } from "@/store/pushTokenListeners";
 import { addRealtimeListeners } from "@/store/realtimeListeners";
 import { addSessionListeners } from "@/store/sessionListeners";
 import { addSettingsListeners } from "@/store/settingsListeners";
+import { addUpcomingJobsListeners } from "@/store/upcomingJobsListeners";
 import { addUploadListeners } from "@/store/uploadListeners";
 
 /** Registers the side effects of every area. Listeners of one action run in this order. */
@@ -21,6 +23,7 @@ export function addRootListeners(startListening) {
   addSessionListeners(startListening);
   addConnectivityListeners(startListening);
   addLifecycleListeners(startListening);
+  addPageTruncationListeners(startListening);
   addCacheListeners(startListening);
   addMembershipListeners(startListening);
   addRealtimeListeners(startListening);
@@ -29,7 +32,8 @@ export function addRootListeners(startListening) {
   addNotificationListeners(startListening);
   addPushListeners(startListening);
   addPushTokenListeners(startListening);
-  addCalendarListeners(startListening);
+  addUpcomingJobsListeners(startListening);
+  addAlarmListeners(startListening);
   addOfflineJobListeners(startListening);
   addUploadListeners(startListening);
   addPrivateDataListeners(startListening);

@@ -1,19 +1,11 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 
 import { isOfflineJobQuery } from "@/store/offlineJobs";
+import { truncatePages } from "@/store/pageTruncation";
 import { countStoredBytes } from "@/store/persistence/countStoredBytes";
 
 /** Leaves room under 1.5 MB for redux-persist's envelope. Android cannot read a row over 2 MB. */
 const MAX_SNAPSHOT_BYTES = 1_450_000;
-const MAX_PERSISTED_PAGE_COUNT = 3;
-
-function truncatePages(data) {
-  if (!data?.pageParams) return data;
-  return {
-    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
-  };
-}
 
 /** Reduces `entry` to its last successful response. Memoized, because measuring serializes it. */
 const prepareEntry = weakMapMemoize((entry) => {

@@ -9,7 +9,7 @@ import { languageChanged } from "@/store/settingsSlice";
 import { selectUpcomingJobs } from "@/store/upcomingJobsSlice";
 import { combineDateAndTime } from "@/utils/turkeyTime";
 
-import { createPage, throwProblem } from "../../fakeApi/responses";
+import { createPage, throwProblem, throwTimeout } from "../../fakeApi/responses";
 import { buildCalendarItem } from "../../fixtures/calendar";
 import { createId } from "../../fixtures/ids";
 import { buildOwnJob } from "../../fixtures/jobs";
@@ -173,6 +173,45 @@ describe("while the calendar cannot be fetched", () => {
     await store.dispatch(startSession({ token: "other-token", user: buildMe({ id: createId() }) }));
 
     expect(await getFireTimes()).toEqual([]);
+  });
+});
+
+describe("after a failed fetch of a new job", () => {
+  const RETRY_DELAY_MS = 10_000;
+
+  async function startWithFailedFetch(handler) {
+    const context = await startAlarmStore([]);
+    const { store, fakeApi } = context;
+    fakeApi.state.calendarItems.push(buildCalendarItem({ id: JOB_ID }));
+    fakeApi.setHandler(CALENDAR_ROUTE, handler);
+    jest.useFakeTimers();
+    store.dispatch(jobChanged({ jobId: JOB_ID }));
+    await flushPromises();
+    fakeApi.resetHandler(CALENDAR_ROUTE);
+    return context;
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ["a timeout", throwTimeout],
+    ["a 500", failRequest],
+  ])("a retry after %s schedules its reminder", async (_, handler) => {
+    const { getFireTimes } = await startWithFailedFetch(handler);
+
+    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+    expect(await getFireTimes()).toEqual([getTomorrowAt("08:40")]);
+  });
+
+  test("no retry follows a sign-out", async () => {
+    const { store, fakeApi } = await startWithFailedFetch(failRequest);
+    await store.dispatch(signOut());
+    const previousCount = fakeApi.getRequests(CALENDAR_ROUTE).length;
+
+    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+    expect(fakeApi.getRequests(CALENDAR_ROUTE)).toHaveLength(previousCount);
   });
 });
 

@@ -9,13 +9,10 @@ import {
   notificationPermissionChanged,
   requestNotificationPermission,
 } from "@/store/notificationPermissionSlice";
-import { pushReceived } from "@/store/realtimeActions";
 import {
   isUserResetAction,
-  selectIsSessionActive,
   selectSessionStatus,
   selectUserId,
-  sessionActivated,
   sessionRestored,
 } from "@/store/sessionSlice";
 import { languageChanged } from "@/store/settingsSlice";
@@ -51,26 +48,13 @@ function getAlarmPlan(state, now) {
   const userId = selectUserId(state);
   const items = selectUpcomingJobs(state);
   // While the user's jobs are unknown, only the alarms of a previous user are known to be obsolete.
-  if (!items)
+  if (!items) {
     return { notifications: [], shouldKeep: (id) => id.startsWith(getAlarmIdPrefix(userId)) };
+  }
 
   const defaultReminderMinutes = selectDefaultReminderMinutes(state);
   const context = { userId, defaultReminderMinutes, now, language: i18n.language, t: i18n.t };
   return { notifications: computeAlarmNotifications(items, context) };
-}
-
-/**
- * The subscription lasts for the session. It refetches the upcoming jobs on foreground, on
- * reconnect and whenever the tag "Calendar" is invalidated, whichever screen is open.
- */
-function subscribeToUpcomingJobs(action, { dispatch }) {
-  dispatch(listUpcomingJobs.initiate(undefined, { forceRefetch: true }));
-}
-
-/** After a job's push, this joins the request that the job's invalidation has just started. */
-function refetchUpcomingJobs(action, { dispatch, getState }) {
-  if (!selectIsSessionActive(getState())) return;
-  dispatch(listUpcomingJobs.initiate(undefined, { subscribe: false, forceRefetch: true }));
 }
 
 function isFirstFetch(action, state, previousState) {
@@ -83,12 +67,10 @@ function requestPermissionForAlarms(action, { dispatch, getState, extra: { clock
   if (notifications.length > 0) return dispatch(requestNotificationPermission());
 }
 
-/** Keeps the upcoming jobs current, and the device's alarms in step with them. */
-export function addCalendarListeners(startListening) {
+/** Keeps the device's alarms consistent with the upcoming jobs. */
+export function addAlarmListeners(startListening) {
   let reconcileAlarms;
 
-  startListening({ actionCreator: sessionActivated, effect: subscribeToUpcomingJobs });
-  startListening({ actionCreator: pushReceived, effect: refetchUpcomingJobs });
   startListening({ predicate: isFirstFetch, effect: requestPermissionForAlarms });
   startListening({
     predicate: shouldReconcile,
