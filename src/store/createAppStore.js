@@ -13,7 +13,7 @@ import { logger } from "@/utils/logger";
  * Creates the store and starts restoring the persisted state and the session.
  * `services` is the extra argument of thunks, listeners and the base query.
  */
-export function createAppStore(services) {
+export function createAppStore(services, { cacheWriteIntervalMs } = {}) {
   const { middleware: listenerMiddleware, startListening } = createListenerMiddleware({
     extra: services,
     onError: (error) => logger.error("A store listener failed:", error),
@@ -21,7 +21,7 @@ export function createAppStore(services) {
   addRootListeners(startListening);
 
   const store = configureStore({
-    reducer: createRootReducer(services.storage),
+    reducer: createRootReducer({ storage: services.storage, cacheWriteIntervalMs }),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

@@ -25,7 +25,7 @@ function scopeToUser({ name, reducer }) {
   };
 }
 
-export function createRootReducer(storage) {
+export function createRootReducer({ storage, cacheWriteIntervalMs }) {
   const persist = ({ name, reducer }, options) =>
     persistSlice(reducer, { key: name, storage, ...options });
 
@@ -49,5 +49,5 @@ export function createRootReducer(storage) {
     defaultReminder: persist(scopeToUser(defaultReminderSlice)),
     locationPermission: locationPermissionSlice.reducer,
   });
-  return persistCache(rootReducer, storage);
+  return persistCache(rootReducer, { storage, writeIntervalMs: cacheWriteIntervalMs });
 }

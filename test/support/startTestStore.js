@@ -1,5 +1,5 @@
 import { clearAllListeners } from "@reduxjs/toolkit";
-import { act, cleanup } from "@testing-library/react-native";
+import { act, cleanupAsync } from "@testing-library/react-native";
 
 import { api } from "@/store/api";
 import { createAppStore } from "@/store/createAppStore";
@@ -12,11 +12,16 @@ import { createTestServices } from "./createTestServices";
 export const TEST_TOKEN = "test-session-token";
 
 const STATE_TIMEOUT_MS = 15_000;
+/**
+ * redux-persist cannot stop its timer, which ends one interval after the last write. Jest gives a
+ * worker 500 ms to exit.
+ */
+const CACHE_WRITE_INTERVAL_MS = 100;
 
 const teardowns = [];
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   for (const tearDown of teardowns.splice(0)) await tearDown();
 });
 
@@ -37,7 +42,9 @@ export function waitForState(store, predicate) {
 }
 
 async function launchStore(services) {
-  const { store, persistor } = createAppStore(services);
+  const { store, persistor } = createAppStore(services, {
+    cacheWriteIntervalMs: CACHE_WRITE_INTERVAL_MS,
+  });
   await waitForState(store, (state) => selectSessionStatus(state) !== "restoring");
   return { store, persistor };
 }

@@ -7,7 +7,7 @@ import { logger } from "@/utils/logger";
 
 /** Increment when the shape of a cached response changes. A cache of another version is dropped. */
 const CACHE_VERSION = 1;
-const CACHE_WRITE_INTERVAL_MS = 1000;
+const DEFAULT_CACHE_WRITE_INTERVAL_MS = 1000;
 
 const SHARED_OPTIONS = {
   // By default, a read slower than 5 s counts as empty and the stored state is then overwritten.
@@ -27,7 +27,10 @@ export function persistSlice(reducer, { version = 1, migrations = {}, ...options
 }
 
 /** Persists a bounded snapshot of the API cache in `rootReducer`. */
-export function persistCache(rootReducer, storage) {
+export function persistCache(
+  rootReducer,
+  { storage, writeIntervalMs = DEFAULT_CACHE_WRITE_INTERVAL_MS },
+) {
   const whitelist = [api.reducerPath];
   const snapshotTransform = createTransform(
     (apiState, key, state) => createCacheSnapshot(apiState, selectOfflineJobIds(state)),
@@ -44,7 +47,7 @@ export function persistCache(rootReducer, storage) {
       migrate: async (stored) => (stored?._persist.version === CACHE_VERSION ? stored : undefined),
       whitelist,
       transforms: [snapshotTransform],
-      throttle: CACHE_WRITE_INTERVAL_MS,
+      throttle: writeIntervalMs,
       // The API slice merges the snapshot itself, through `extractRehydrationInfo`.
       stateReconciler: false,
     },
