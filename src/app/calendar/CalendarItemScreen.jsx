@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import AlarmSection from "@/app/calendar/AlarmSection";
 import NoteSection from "@/app/calendar/NoteSection";
 import CalendarItemHeadline from "@/components/calendar/CalendarItemHeadline";
+import CalendarItemHeadlineSkeleton from "@/components/calendar/CalendarItemHeadlineSkeleton";
 import CalendarItemSkeleton from "@/components/calendar/CalendarItemSkeleton";
 import JobLinkCard from "@/components/calendar/JobLinkCard";
 import AppBar from "@/components/common/AppBar";
@@ -48,6 +49,7 @@ export default function CalendarItemScreen({ navigation, route }) {
         onBack={navigation.goBack}
       >
         {item ? <CalendarItemHeadline item={item} /> : null}
+        {item || query.isError ? null : <CalendarItemHeadlineSkeleton />}
       </AppBar>
       <ScrollContent onRefresh={query.refetch} hasBottomInset>
         {query.error?.code === "not_found" ? (

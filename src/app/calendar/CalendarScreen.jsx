@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import AgendaView from "@/app/calendar/AgendaView";
 import MonthView from "@/app/calendar/MonthView";
+import CalendarViewSwitch from "@/components/calendar/CalendarViewSwitch";
 import AppBar from "@/components/common/AppBar";
 import Screen from "@/components/common/Screen";
-import SegmentedControl from "@/components/common/SegmentedControl";
 import { useTodayKey } from "@/contexts/CurrentTimeContext";
 
 const VIEWS = { month: MonthView, agenda: AgendaView };
@@ -15,10 +15,6 @@ export default function CalendarScreen({ navigation }) {
   const todayKey = useTodayKey();
   const [viewName, setViewName] = useState("month");
   const SelectedView = VIEWS[viewName];
-  const viewOptions = Object.keys(VIEWS).map((value) => ({
-    value,
-    label: t(`calendar.views.${value}`),
-  }));
 
   const handleItemPress = useCallback(
     (jobId) => navigation.navigate("CalendarItem", { jobId }),
@@ -30,15 +26,7 @@ export default function CalendarScreen({ navigation }) {
       <AppBar
         variant="large"
         title={t("calendar.title")}
-        actions={
-          <SegmentedControl
-            variant="compact"
-            label={t("calendar.views.label")}
-            options={viewOptions}
-            value={viewName}
-            onChange={setViewName}
-          />
-        }
+        actions={<CalendarViewSwitch viewName={viewName} onChange={setViewName} />}
       />
       {/* The key returns an app that stayed open overnight to the new day. */}
       <SelectedView

@@ -8,9 +8,11 @@ import CalendarItemCard from "@/components/calendar/CalendarItemCard";
 import CalendarSkeleton from "@/components/calendar/CalendarSkeleton";
 import DayHeading from "@/components/calendar/DayHeading";
 import MonthGrid from "@/components/calendar/MonthGrid";
+import NoticeBanner from "@/components/common/NoticeBanner";
 import PagedList from "@/components/common/PagedList";
 import { useTodayKey } from "@/contexts/CurrentTimeContext";
 import { useCalendarMonth } from "@/hooks/useCalendarMonth";
+import { getErrorMessage } from "@/utils/errorMessages";
 
 export default function MonthView({ onItemPress, onBrowseJobs }) {
   const { t } = useTranslation();
@@ -35,6 +37,13 @@ export default function MonthView({ onItemPress, onBrowseJobs }) {
         </View>
       }
       skeleton={<CalendarSkeleton rowCount={2} />}
+      errorState={
+        <NoticeBanner
+          message={getErrorMessage(dayQuery.error, t)}
+          actionLabel={t("common.actions.retry")}
+          onAction={dayQuery.refetch}
+        />
+      }
       emptyState={
         <EmptyDayCard
           dateKey={selectedDateKey}

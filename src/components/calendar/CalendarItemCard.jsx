@@ -24,7 +24,7 @@ function listDetails({ state, status, alarms, notes }, t) {
 /** @param {{ item: import("@/utils/alarmSchedule").CalendarItem, onPress: (jobId: string) => void }} props */
 function CalendarItemCard({ item, onPress }) {
   const { t } = useTranslation();
-  const hasInlineBadge = !useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const { labelKey, tone, markerClassName } = getCalendarAppearance(item);
   const isActive = item.state === "active";
   const textColor = isActive ? "foreground" : "foregroundMuted";
@@ -38,6 +38,13 @@ function CalendarItemCard({ item, onPress }) {
     item.venueName,
     ...details,
   ];
+  const badge = <Badge label={t(labelKey)} tone={tone} />;
+  const detailsText =
+    details.length > 0 ? (
+      <AppText variant="caption" weight="medium" className="shrink">
+        {details.join(" · ")}
+      </AppText>
+    ) : null;
 
   return (
     <Card
@@ -45,7 +52,7 @@ function CalendarItemCard({ item, onPress }) {
       onPress={() => onPress(item.id)}
       className="flex-row items-center gap-3"
     >
-      <View>
+      <View className="self-start">
         <AppText weight="semibold" color={textColor} style={TABULAR_DIGITS}>
           {startTime}
         </AppText>
@@ -54,29 +61,28 @@ function CalendarItemCard({ item, onPress }) {
         </AppText>
       </View>
       <View className={`w-[3px] self-stretch rounded-full ${markerClassName}`} />
-      <View
-        className={`flex-1 gap-2 ${hasInlineBadge ? "flex-row items-center justify-between" : "items-start"}`}
-      >
-        <View className="max-w-full shrink">
-          <AppText
-            weight="semibold"
-            color={textColor}
-            numberOfLines={2}
-            className={isActive ? "no-underline" : "line-through"}
-          >
-            {item.title}
-          </AppText>
-          <AppText variant="caption" numberOfLines={2}>
-            {item.venueName}
-          </AppText>
-          {details.length > 0 ? (
-            <AppText variant="caption" weight="medium">
-              {details.join(" · ")}
-            </AppText>
-          ) : null}
-        </View>
-        <Badge label={t(labelKey)} tone={tone} />
+      <View className="flex-1">
+        <AppText
+          weight="semibold"
+          color={textColor}
+          numberOfLines={2}
+          className={isActive ? "no-underline" : "line-through"}
+        >
+          {item.title}
+        </AppText>
+        <AppText variant="caption" numberOfLines={2}>
+          {item.venueName}
+        </AppText>
+        {isNarrowWindow ? (
+          <View className="mt-1.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            {badge}
+            {detailsText}
+          </View>
+        ) : (
+          detailsText
+        )}
       </View>
+      {isNarrowWindow ? null : badge}
     </Card>
   );
 }

@@ -49,7 +49,7 @@ export default function MonthGrid({ selectedDateKey, itemsByDate, onSelect }) {
   }
 
   return (
-    <View className="rounded-card bg-surface p-1">
+    <View className="rounded-card bg-surface p-1 pb-2">
       <MonthHeader
         monthKey={monthKey}
         onMonthShift={handleMonthShift}

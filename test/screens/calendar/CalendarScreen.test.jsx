@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import CalendarScreen from "@/app/calendar/CalendarScreen";
 import { appForegrounded } from "@/store/lifecycleActions";
@@ -176,6 +177,32 @@ describe("agenda view", () => {
     await user.press(screen.getByRole("tab", { name: "Agenda" }));
 
     expect(await screen.findByRole("heading", { name: "No upcoming jobs" })).toBeOnTheScreen();
+  });
+});
+
+describe("a narrow window", () => {
+  beforeEach(() => {
+    jest
+      .spyOn(Dimensions, "get")
+      .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 1 });
+  });
+  afterEach(() => Dimensions.get.mockRestore());
+
+  test("opens the agenda with a toggle button", async () => {
+    const { user } = await renderCalendar();
+
+    await user.press(await findButton("Show agenda"));
+
+    expect(await screen.findByRole("heading", { name: "No upcoming jobs" })).toBeOnTheScreen();
+  });
+
+  test("returns to the month with the same button", async () => {
+    const { user } = await renderCalendar();
+    await user.press(await findButton("Show agenda"));
+
+    await user.press(await findButton("Show month"));
+
+    expect(await findButton(/No jobs on this day/)).toBeOnTheScreen();
   });
 });
 
