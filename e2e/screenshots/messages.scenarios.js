@@ -25,6 +25,7 @@ defineScenario("thread-list", {
   setUp: async ({ createUser }) => ({ user: await createUser(), path: "messages", createUser }),
   requestPath: /^\/threads$/,
   getContent: (page) => page.getByRole("heading", { name: "No messages yet" }),
+  hasOfflineState: false,
   states: {
     async threads(page, { user, createUser }) {
       const conversations = [
@@ -45,6 +46,10 @@ defineScenario("thread-list", {
     async "long-text"(page, data) {
       await createLongTextThread(data);
       await page.getByText("https://example.com/").waitFor();
+    },
+    async offline(page) {
+      await goOffline(page);
+      await page.getByRole("status").getByText("Offline").waitFor();
     },
   },
 });

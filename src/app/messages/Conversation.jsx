@@ -53,6 +53,7 @@ export default function Conversation({ thread, messagesQuery }) {
         ref={listRef}
         query={messagesQuery}
         messages={chatMessages}
+        isReadOnly={thread.isReadOnly}
         footer={footer}
         counterpartName={formatUserName(thread.counterpart)}
         onLongPress={setSelectedMessage}

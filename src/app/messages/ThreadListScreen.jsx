@@ -7,7 +7,7 @@ import AppBar from "@/components/common/AppBar";
 import EmptyState from "@/components/common/EmptyState";
 import PagedList from "@/components/common/PagedList";
 import Screen from "@/components/common/Screen";
-import SkeletonList from "@/components/common/SkeletonList";
+import ThreadListSkeleton from "@/components/messages/ThreadListSkeleton";
 import ThreadRow from "@/components/messages/ThreadRow";
 import { usePagedItems } from "@/hooks/usePagedItems";
 import { useListThreadsInfiniteQuery } from "@/store/messagesApi";
@@ -62,7 +62,7 @@ export default function ThreadListScreen({ navigation }) {
         items={threads}
         renderItem={renderThread}
         separator="divider"
-        skeleton={<SkeletonList variant="row" count={6} />}
+        skeleton={<ThreadListSkeleton />}
         emptyState={
           <EmptyState
             icon="chatbubbles-outline"

@@ -5,6 +5,7 @@ import AppTextInput from "@/components/common/AppTextInput";
 import FieldError from "@/components/common/FieldError";
 import IconButton from "@/components/common/IconButton";
 import { MESSAGE_INPUT_LIMITS } from "@/generated/fieldLimits";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { countCharacters } from "@/utils/turkishText";
 
 const MAX_TEXT_LENGTH = MESSAGE_INPUT_LIMITS.text.maxLength;
@@ -12,6 +13,8 @@ const MAX_TEXT_LENGTH = MESSAGE_INPUT_LIMITS.text.maxLength;
 /** Text over the limit is kept and explained, never truncated. `onSend` gets the trimmed text. */
 export default function MessageComposer({ value, onChange, onSend }) {
   const { t } = useTranslation();
+  // A short window must still show the last message above the composer and the keyboard.
+  const maxHeightClassName = useIsShortWindow() ? "max-h-24" : "max-h-32";
   const text = value.trim();
   const length = countCharacters(text);
   const isTooLong = length > MAX_TEXT_LENGTH;
@@ -29,7 +32,7 @@ export default function MessageComposer({ value, onChange, onSend }) {
             placeholder={t("messages.composer.label")}
             value={value}
             onChange={onChange}
-            className="max-h-32 min-h-11 py-3"
+            className={`min-h-11 py-3 ${maxHeightClassName}`}
           />
         </View>
         <IconButton

@@ -8,7 +8,7 @@ import MessageListSkeleton from "@/components/messages/MessageListSkeleton";
 import { getErrorMessage } from "@/utils/errorMessages";
 
 /** What precedes the oldest row: the state of the first page, or the control for earlier ones. */
-export default function MessageHistoryStatus({ query, isEmpty }) {
+export default function MessageHistoryStatus({ query, isEmpty, isReadOnly }) {
   const { t } = useTranslation();
   const hasFirstPage = query.currentData !== undefined;
 
@@ -19,7 +19,7 @@ export default function MessageHistoryStatus({ query, isEmpty }) {
       <EmptyState
         icon="chatbubble-ellipses-outline"
         title={t("messages.list.emptyTitle")}
-        message={t("messages.thread.emptyMessage")}
+        message={isReadOnly ? undefined : t("messages.thread.emptyMessage")}
       />
     );
   }

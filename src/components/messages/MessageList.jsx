@@ -14,12 +14,12 @@ disableMaintenanceNotice();
  * The chat view, with `footer` above the keyboard. `query` is the infinite query behind `messages`;
  * the remaining props are those of MessageRow.
  */
-export default function MessageList({ ref, query, messages, footer, ...rowProps }) {
+export default function MessageList({ ref, query, messages, isReadOnly, footer, ...rowProps }) {
   const keyboardOverlap = getKeyboardOverlap(useSafeAreaInsets());
 
   // `user` is a new object after every change, and would re-render each row.
   function renderMessage({ currentMessage: { user, ...message } }) {
-    return <MessageRow {...message} {...rowProps} />;
+    return <MessageRow {...message} {...rowProps} isReadOnly={isReadOnly} />;
   }
 
   function renderFooter() {
@@ -51,7 +51,13 @@ export default function MessageList({ ref, query, messages, footer, ...rowProps 
       }}
       listProps={{
         // The list is inverted, so its footer is at the top.
-        ListFooterComponent: <MessageHistoryStatus query={query} isEmpty={messages.length === 0} />,
+        ListFooterComponent: (
+          <MessageHistoryStatus
+            query={query}
+            isEmpty={messages.length === 0}
+            isReadOnly={isReadOnly}
+          />
+        ),
         ListFooterComponentStyle: FILL_STYLE,
         ListEmptyComponent: null,
         contentContainerStyle: FILL_STYLE,

@@ -8,21 +8,21 @@ import MessageBubble from "@/components/messages/MessageBubble";
 import { useFormatters } from "@/hooks/useFormatters";
 import { getErrorMessage } from "@/utils/errorMessages";
 
-function FailureActions({ errorCode, onRetry, onDelete }) {
+/** A read-only thread refuses every retry, and its footer already says why. */
+function FailureActions({ errorCode, isReadOnly, onRetry, onDelete }) {
   const { t } = useTranslation();
+  const deleteLink = (
+    <TextLink role="button" label={t("common.actions.delete")} color="accent" onPress={onDelete} />
+  );
 
+  if (isReadOnly) return <View className="self-end">{deleteLink}</View>;
   return (
     <View className="max-w-[82%] items-end self-end pt-1">
       <AppText variant="caption" role="alert" className="text-right">
         {getErrorMessage({ code: errorCode }, t)}
       </AppText>
       <View className="flex-row gap-4">
-        <TextLink
-          role="button"
-          label={t("common.actions.delete")}
-          color="accent"
-          onPress={onDelete}
-        />
+        {deleteLink}
         <TextLink role="button" label={t("common.actions.retry")} onPress={onRetry} />
       </View>
     </View>
@@ -39,6 +39,7 @@ function MessageRow({
   status,
   errorCode,
   startsDay,
+  isReadOnly,
   onLongPress,
   onRetry,
   onDelete,
@@ -63,6 +64,7 @@ function MessageRow({
       {status === "failed" ? (
         <FailureActions
           errorCode={errorCode}
+          isReadOnly={isReadOnly}
           onRetry={() => onRetry(clientMessageId)}
           onDelete={() => onDelete(clientMessageId)}
         />

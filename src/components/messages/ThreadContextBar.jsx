@@ -6,6 +6,7 @@ import IconTile from "@/components/common/IconTile";
 import JobTypeTile from "@/components/common/JobTypeTile";
 import RowLayout from "@/components/common/RowLayout";
 import { useFormatters } from "@/hooks/useFormatters";
+import { getJobDisplayStatus } from "@/utils/jobStatus";
 
 /** Each text has one line, which leaves room for messages above the keyboard on a small phone. */
 function ContextRow({ tile, title, subtitle, onPress }) {
@@ -41,7 +42,7 @@ export default function ThreadContextBar({ thread: { job, venueName }, onJobPres
     );
   }
 
-  const status = t(`common.statuses.${job.isExpired ? "expired" : job.status}`);
+  const status = t(`common.statuses.${getJobDisplayStatus(job)}`);
   return (
     <ContextRow
       tile={<JobTypeTile type={job.type} />}

@@ -51,7 +51,15 @@ test("shows a skeleton while the messages load", async () => {
 test("invites the first message in an empty thread", async () => {
   await renderThread(buildThread());
 
-  expect(await screen.findByText(/No messages yet/)).toBeVisible();
+  expect(await screen.findByText("Write the first one below.")).toBeVisible();
+});
+
+test("invites no message in an empty read-only thread", async () => {
+  await renderThread(buildThread({ isReadOnly: true }));
+
+  await screen.findByRole("heading", { name: "No messages yet" });
+
+  expect(screen.queryByText("Write the first one below.")).toBeNull();
 });
 
 test("loads the conversation on Retry after a failure", async () => {

@@ -1,14 +1,16 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { queueMessage } from "@/store/outboxSlice";
 
 import { buildThread } from "../../fixtures/messages";
 import { getComposer, renderThread } from "./renderThread";
 
-async function renderRefusedMessage() {
-  const app = await renderThread(buildThread());
+async function renderRefusedMessage(thread = buildThread()) {
+  const app = await renderThread(thread);
   app.services.socketServer.handleMessageSend.mockReturnValueOnce({
     error: { status: 403, code: "thread_read_only" },
   });
-  await app.sendText("Hello");
+  await act(async () => app.store.dispatch(queueMessage({ threadId: thread.id, text: "Hello" })));
   await screen.findByRole("button", { name: "You: Hello, Not sent" });
   return app;
 }
@@ -73,6 +75,13 @@ test("sends a refused message again on Retry", async () => {
   await user.press(screen.getByRole("button", { name: "Retry" }));
 
   expect(await screen.findByRole("button", { name: "You: Hello, 08:47, Sent" })).toBeVisible();
+});
+
+test("offers no Retry in a read-only thread", async () => {
+  await renderRefusedMessage(buildThread({ isReadOnly: true }));
+
+  expect(screen.getByRole("button", { name: "Delete" })).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
 });
 
 test("removes a refused message on Delete", async () => {
