@@ -1,4 +1,5 @@
 import { getCounterpart } from "@/utils/assignments";
+import { getMonthKey } from "@/utils/calendarDates";
 import { getDateKey } from "@/utils/turkeyTime";
 
 /** @typedef {import("@/generated/api").components["schemas"]["Fee"]} Fee */
@@ -36,12 +37,12 @@ export function getPaymentStatus({ paidAt, receivedAt }) {
  * @param {Fee[]} fees
  */
 export function groupFeesByMonth(fees) {
-  const getMonth = (fee) => getDateKey(fee.claimedAt).slice(0, 7);
+  const getClaimMonth = (fee) => getMonthKey(getDateKey(fee.claimedAt));
 
   return fees.flatMap((fee, index) => {
     const feeRow = { id: fee.assignmentId, type: "fee", fee };
-    const month = getMonth(fee);
-    const isFirstOfMonth = index === 0 || getMonth(fees[index - 1]) !== month;
+    const month = getClaimMonth(fee);
+    const isFirstOfMonth = index === 0 || getClaimMonth(fees[index - 1]) !== month;
     return isFirstOfMonth ? [{ id: month, type: "month", month }, feeRow] : [feeRow];
   });
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
+import CompletionReportCard from "@/app/handover/CompletionReportCard";
 import CounterpartRow from "@/app/handover/CounterpartRow";
 import HandoverCard from "@/app/handover/HandoverCard";
 import PaymentCard from "@/app/handover/PaymentCard";
-import ReportCard from "@/app/handover/ReportCard";
 import Card from "@/components/common/Card";
 import AssignmentNotice from "@/components/handover/AssignmentNotice";
 import EndedAssignmentNotice from "@/components/handover/EndedAssignmentNotice";
@@ -34,7 +34,7 @@ export default function AssignmentSections({ job, statusSteps, scheduleRow }) {
       {isActive && job.status === "assigned" ? <AssignmentNotice job={job} /> : null}
       {job.assignment.report ? (
         <>
-          <ReportCard job={job} />
+          <CompletionReportCard job={job} />
           <PaymentCard job={job} />
         </>
       ) : null}

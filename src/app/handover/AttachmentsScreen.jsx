@@ -11,6 +11,7 @@ import QueryContent from "@/components/common/QueryContent";
 import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
 import SectionHeader from "@/components/common/SectionHeader";
+import Skeleton from "@/components/common/Skeleton";
 import SkeletonList from "@/components/common/SkeletonList";
 import { selectJobUploads } from "@/store/uploadsSlice";
 import { canReadPrivateData } from "@/utils/assignments";
@@ -64,7 +65,10 @@ function Attachments({ job, appBar }) {
         <QueryContent
           query={query}
           skeleton={
-            <SkeletonList variant="row" className="rounded-card bg-surface px-4 pb-4 pt-1" />
+            <>
+              <Skeleton className="my-1 h-3.5 w-16" />
+              <SkeletonList variant="row" className="rounded-card bg-surface px-4 pb-4 pt-1" />
+            </>
           }
         >
           {() => <AttachmentSections attachments={attachments} uploads={uploads} />}

@@ -9,6 +9,7 @@ import FormScreen from "@/components/common/FormScreen";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import PillButton from "@/components/common/PillButton";
 import TextField from "@/components/common/TextField";
+import { useFocusOrder } from "@/components/handover/useFocusOrder";
 import { CASE_DETAILS_INPUT_LIMITS } from "@/generated/fieldLimits";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useMutationRunner } from "@/hooks/useMutationRunner";
@@ -21,6 +22,7 @@ export default function CaseDetailsForm({ jobId, caseDetails, appBar }) {
   const navigation = useNavigation();
   const [updateCaseDetails] = useUpdateCaseDetailsMutation();
   const { runMutation, isRunning } = useMutationRunner();
+  const getFocusProps = useFocusOrder();
   const { court, fileNumber, representedSide, instructions } = caseDetails;
   const validationSchema = buildTextFormSchema(CASE_DETAILS_INPUT_LIMITS, t);
 
@@ -37,10 +39,11 @@ export default function CaseDetailsForm({ jobId, caseDetails, appBar }) {
   });
   const discardGuard = useDiscardGuard(formik.dirty);
 
-  const getFieldProps = (name) => ({
+  const getFieldProps = (name, nextName) => ({
     label: t(`handover.caseDetails.fields.${name}`),
     placeholder: t(`handover.caseDetails.placeholders.${name}`),
     ...bindField(formik, name),
+    ...getFocusProps(name, nextName),
   });
 
   return (
@@ -61,14 +64,14 @@ export default function CaseDetailsForm({ jobId, caseDetails, appBar }) {
         icon="lock-closed"
         message={t("handover.caseDetails.writerNotice")}
       />
-      <TextField {...getFieldProps("court")} autoCapitalize="words" />
+      <TextField {...getFieldProps("court", "fileNumber")} autoCapitalize="words" />
       <FieldRow>
         <TextField
-          {...getFieldProps("fileNumber")}
+          {...getFieldProps("fileNumber", "representedSide")}
           autoCorrect={false}
           keyboardType="numbers-and-punctuation"
         />
-        <TextField {...getFieldProps("representedSide")} />
+        <TextField {...getFieldProps("representedSide", "instructions")} />
       </FieldRow>
       <TextField
         {...getFieldProps("instructions")}

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import CaseDetailsForm from "@/app/handover/CaseDetailsForm";
 import HandoverScreenLoader from "@/app/handover/HandoverScreenLoader";
+import MessageOwnerFooter from "@/app/handover/MessageOwnerFooter";
 import AppText from "@/components/common/AppText";
 import Card from "@/components/common/Card";
 import EmptyState from "@/components/common/EmptyState";
@@ -35,8 +37,14 @@ function ReadOnlyCaseDetails({ caseDetails }) {
         icon="lock-closed"
         message={t("handover.caseDetails.readerNotice")}
       />
-      <Card>
+      <Card className="gap-2.5">
         <CaseFacts caseDetails={caseDetails} isSelectable />
+        {caseDetails.instructions ? (
+          <View>
+            <AppText variant="caption">{t("handover.caseDetails.fields.instructions")}</AppText>
+            <AppText selectable>{caseDetails.instructions}</AppText>
+          </View>
+        ) : null}
       </Card>
       <AppText variant="caption" className="text-center">
         {t("handover.caseDetails.updatedAt", { time: formatDateTime(caseDetails.updatedAt) })}
@@ -51,14 +59,18 @@ function CaseDetails({ job, appBar }) {
   if (query.currentData && canEditHandover(job)) {
     return <CaseDetailsForm jobId={job.id} caseDetails={query.currentData} appBar={appBar} />;
   }
+
+  const isEmpty = query.currentData !== undefined && !hasCaseDetails(query.currentData);
+  const canRequest = job.role === "assignee" && isEmpty;
   return (
     <Screen>
       {appBar}
-      <ScrollContent onRefresh={query.refetch} hasBottomInset>
+      <ScrollContent onRefresh={query.refetch} hasBottomInset={!canRequest}>
         <QueryContent query={query} skeleton={<SkeletonList count={1} />}>
           {(caseDetails) => <ReadOnlyCaseDetails caseDetails={caseDetails} />}
         </QueryContent>
       </ScrollContent>
+      {canRequest ? <MessageOwnerFooter job={job} /> : null}
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ import { useSelector } from "react-redux";
 import CertificateForm from "@/app/handover/CertificateForm";
 import HandoverScreenLoader from "@/app/handover/HandoverScreenLoader";
 import ErrorState from "@/components/common/ErrorState";
+import FormSkeleton from "@/components/common/FormSkeleton";
 import Screen from "@/components/common/Screen";
-import SkeletonList from "@/components/common/SkeletonList";
 import { useGetCaseDetailsQuery } from "@/store/handoverApi";
 import { selectCurrentUser } from "@/store/sessionSlice";
 import { canEditHandover } from "@/utils/assignments";
@@ -24,7 +24,7 @@ function PrefilledCertificateForm({ job, appBar }) {
   return (
     <Screen>
       {appBar}
-      {isError ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList className="p-4" />}
+      {isError ? <ErrorState error={error} onRetry={refetch} /> : <FormSkeleton fieldCount={5} />}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 import AddFilesButton from "@/app/handover/AddFilesButton";
 import AttachmentCard from "@/app/handover/AttachmentCard";
 import HandoverScreenLoader from "@/app/handover/HandoverScreenLoader";
+import MessageOwnerFooter from "@/app/handover/MessageOwnerFooter";
 import { useSharedAttachments } from "@/app/handover/useAttachments";
 import ActionFooter from "@/components/common/ActionFooter";
 import AppText from "@/components/common/AppText";
@@ -15,7 +16,6 @@ import ScrollContent from "@/components/common/ScrollContent";
 import SwitchRow from "@/components/common/SwitchRow";
 import CertificateStatusRow from "@/components/handover/CertificateStatusRow";
 import { useMutationRunner } from "@/hooks/useMutationRunner";
-import { useOpenThread } from "@/hooks/useOpenThread";
 import { useUpdateCertificateMutation } from "@/store/handoverApi";
 import { selectJobUploads } from "@/store/uploadsSlice";
 import { canEditHandover } from "@/utils/assignments";
@@ -38,21 +38,6 @@ function FiledSwitch({ job }) {
   );
 }
 
-function MessageOwnerButton({ job }) {
-  const { t } = useTranslation();
-  const { openThread, isOpening } = useOpenThread();
-
-  return (
-    <PillButton
-      variant="surface"
-      icon="chatbubble-outline"
-      label={t("handover.certificate.request")}
-      isLoading={isOpening}
-      onPress={() => openThread({ userId: job.ownerId, jobId: job.id })}
-    />
-  );
-}
-
 function CertificateOverview({ job, appBar }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -60,11 +45,12 @@ function CertificateOverview({ job, appBar }) {
   const uploads = useSelector((state) => selectJobUploads(state, job.id, "certificate"));
   const { certificateStatus } = job.assignment;
   const canEdit = canEditHandover(job);
+  const canRequest = job.role === "assignee" && certificateStatus === "missing";
 
   return (
     <Screen>
       {appBar}
-      <ScrollContent hasBottomInset={!canEdit}>
+      <ScrollContent hasBottomInset={!canEdit && !canRequest}>
         <Card variant="list">
           <CertificateStatusRow status={certificateStatus} />
           <AppText className="py-3.5">
@@ -81,9 +67,6 @@ function CertificateOverview({ job, appBar }) {
             label={t("handover.certificate.attach")}
           />
         ) : null}
-        {job.role === "assignee" && certificateStatus === "missing" ? (
-          <MessageOwnerButton job={job} />
-        ) : null}
       </ScrollContent>
       {canEdit ? (
         <ActionFooter>
@@ -93,6 +76,7 @@ function CertificateOverview({ job, appBar }) {
           />
         </ActionFooter>
       ) : null}
+      {canRequest ? <MessageOwnerFooter job={job} /> : null}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from "react-redux";
 import AddFilesButton from "@/app/handover/AddFilesButton";
 import AttachmentCard from "@/app/handover/AttachmentCard";
 import { useSharedAttachments } from "@/app/handover/useAttachments";
-import { useReportForm } from "@/app/handover/useReportForm";
+import { useCompletionReportForm } from "@/app/handover/useCompletionReportForm";
 import ActionFooter from "@/components/common/ActionFooter";
 import ConfirmDialog from "@/components/common/ConfirmDialog";
 import FormScreen from "@/components/common/FormScreen";
@@ -58,7 +58,7 @@ export default function CompletionReportForm({ job, appBar }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { clock } = useServices();
-  const { formatLongDateTime } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const [markJobDone] = useMarkJobDoneMutation();
   const { runMutation, isRunning } = useMutationRunner();
   const uploads = useSelector((state) => selectJobUploads(state, job.id, "hearing_record"));
@@ -79,10 +79,16 @@ export default function CompletionReportForm({ job, appBar }) {
     });
   }
 
-  const formik = useReportForm(job, async (values, form) => {
+  const formik = useCompletionReportForm(job, async (values, form) => {
     if (clock.now() < new Date(job.startAt)) earlyDialog.open();
     else await sendReport(values, form);
   });
+
+  function getFooterCaption() {
+    // The field with the error may be scrolled out of view.
+    if (formik.submitCount > 0 && !formik.isValid) return t("errors.codes.validation_failed");
+    return describeUploads(uploads, t) ?? t("handover.report.draftHint");
+  }
 
   function handleConfirmEarly() {
     earlyDialog.close();
@@ -93,7 +99,7 @@ export default function CompletionReportForm({ job, appBar }) {
     <FormScreen
       appBar={appBar}
       footer={
-        <ActionFooter caption={describeUploads(uploads, t) ?? t("handover.report.draftHint")}>
+        <ActionFooter caption={getFooterCaption()}>
           <PillButton
             label={t("handover.report.action")}
             isLoading={isRunning}
@@ -108,7 +114,7 @@ export default function CompletionReportForm({ job, appBar }) {
         isVisible={earlyDialog.isVisible}
         onClose={earlyDialog.close}
         title={t("handover.report.earlyTitle")}
-        message={t("handover.report.earlyMessage", { time: formatLongDateTime(job.startAt) })}
+        message={t("handover.report.earlyMessage", { time: formatDateTime(job.startAt) })}
         confirmLabel={t("handover.report.earlyConfirm")}
         onConfirm={handleConfirmEarly}
       />

@@ -6,11 +6,13 @@ import PaymentSheet from "@/app/handover/PaymentSheet";
 import EmptyState from "@/components/common/EmptyState";
 import PagedList from "@/components/common/PagedList";
 import SectionHeader from "@/components/common/SectionHeader";
+import Skeleton from "@/components/common/Skeleton";
 import SkeletonList from "@/components/common/SkeletonList";
 import FeeCard from "@/components/handover/FeeCard";
 import { useFormatters } from "@/hooks/useFormatters";
 import { usePagedItems } from "@/hooks/usePagedItems";
 import { useListFeesInfiniteQuery } from "@/store/feesApi";
+import { getFirstDateKey } from "@/utils/calendarDates";
 import { groupFeesByMonth } from "@/utils/fees";
 
 const MONTH_TOTAL_FIELDS = { payable: "payableKurus", receivable: "receivableKurus" };
@@ -28,6 +30,11 @@ export default function FeeList({ direction, summaryQuery }) {
   const rows = useMemo(() => fees && groupFeesByMonth(fees), [fees]);
   const selectedFee = fees?.find(({ assignmentId }) => assignmentId === selectedId);
 
+  function handleEmptyAction() {
+    if (direction === "payable") navigation.navigate("JobForm");
+    else navigation.popTo("Tabs", { screen: "Jobs", params: { segment: "open" } });
+  }
+
   function renderRow({ item: row }) {
     if (row.type === "fee") return <FeeCard fee={row.fee} onPress={setSelectedId} />;
 
@@ -36,7 +43,11 @@ export default function FeeList({ direction, summaryQuery }) {
       totals &&
       t("handover.fees.monthTotal", { amount: formatMoney(totals[MONTH_TOTAL_FIELDS[direction]]) });
     return (
-      <SectionHeader title={formatMonth(`${row.month}-01`)} caption={caption} className="pt-1" />
+      <SectionHeader
+        title={formatMonth(getFirstDateKey(row.month))}
+        caption={caption}
+        className="pt-1"
+      />
     );
   }
 
@@ -48,12 +59,19 @@ export default function FeeList({ direction, summaryQuery }) {
         renderItem={renderRow}
         getItemType={getRowType}
         onRefresh={() => Promise.all([query.refetch(), summaryQuery.refetch()])}
-        skeleton={<SkeletonList />}
+        skeleton={
+          <>
+            <Skeleton className="mb-4 mt-2 h-3.5 w-28" />
+            <SkeletonList />
+          </>
+        }
         emptyState={
           <EmptyState
             icon="wallet-outline"
             title={t("handover.fees.emptyTitle")}
             message={t(`handover.fees.emptyMessages.${direction}`)}
+            actionLabel={t(`handover.fees.emptyActions.${direction}`)}
+            onAction={handleEmptyAction}
           />
         }
         hasBottomInset

@@ -24,7 +24,7 @@ export default function JobHistoryScreen({ navigation, route }) {
           <JobEventRow event={item} isLast={index === events.length - 1} />
         )}
         separator="none"
-        skeleton={<SkeletonList variant="row" count={4} />}
+        skeleton={<SkeletonList variant="row" count={4} className="-mt-3" />}
         emptyState={
           <EmptyState
             icon="time-outline"

@@ -6,6 +6,7 @@ import ListRow from "@/components/common/ListRow";
 import PaymentBadge from "@/components/handover/PaymentBadge";
 import { useDisclosure } from "@/hooks/useDisclosure";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { getJobFee, getPaymentStatus } from "@/utils/fees";
 
 function getNextStep({ direction, paidAt, receivedAt, iban }) {
@@ -18,6 +19,7 @@ function getNextStep({ direction, paidAt, receivedAt, iban }) {
 export default function PaymentCard({ job }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const isNarrowWindow = useIsNarrowWindow();
   const sheet = useDisclosure();
   const fee = getJobFee(job);
   const amount =
@@ -33,7 +35,7 @@ export default function PaymentCard({ job }) {
     <>
       <Card variant="list">
         <ListRow
-          icon="wallet-outline"
+          icon={isNarrowWindow ? undefined : "wallet-outline"}
           label={`${t("handover.payment.title")}, ${amount}, ${status}`}
           title={amount}
           subtitle={t(`handover.payment.nextSteps.${getNextStep(fee)}`)}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { useSystemActions } from "@/hooks/useSystemActions";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useSystemActions } from "@/hooks/useSystemActions";
 
 /** Returns `shareJob(job)`, which shares the job's public fields and its deep link. */
 export function useShareJob() {

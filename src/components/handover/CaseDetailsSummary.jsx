@@ -14,7 +14,14 @@ function SummaryContent({ query: { currentData: caseDetails, error }, jobRole })
   const { t } = useTranslation();
 
   if (caseDetails && hasCaseDetails(caseDetails)) {
-    return <CaseFacts caseDetails={caseDetails} instructionLineCount={4} />;
+    return (
+      <>
+        <CaseFacts caseDetails={caseDetails} />
+        {caseDetails.instructions ? (
+          <AppText numberOfLines={4}>{caseDetails.instructions}</AppText>
+        ) : null}
+      </>
+    );
   }
   if (caseDetails || error) {
     return (

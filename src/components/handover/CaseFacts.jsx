@@ -9,13 +9,14 @@ const FACT_CLASS_NAMES = {
   representedSide: "min-w-[45%] max-w-full grow",
 };
 
-/** The filled-in fields of `caseDetails`. `instructionLineCount` truncates the instructions. */
-export default function CaseFacts({ caseDetails, instructionLineCount, isSelectable = false }) {
+/** The court, file number and represented side of `caseDetails`, where they are filled in. */
+export default function CaseFacts({ caseDetails, isSelectable = false }) {
   const { t } = useTranslation();
   const factNames = Object.keys(FACT_CLASS_NAMES).filter((name) => caseDetails[name]);
 
+  if (factNames.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2.5">
       {factNames.map((name) => (
         <View key={name} className={FACT_CLASS_NAMES[name]}>
           <AppText variant="caption">{t(`handover.caseDetails.fields.${name}`)}</AppText>
@@ -24,11 +25,6 @@ export default function CaseFacts({ caseDetails, instructionLineCount, isSelecta
           </AppText>
         </View>
       ))}
-      {caseDetails.instructions ? (
-        <AppText numberOfLines={instructionLineCount} selectable={isSelectable} className="w-full">
-          {caseDetails.instructions}
-        </AppText>
-      ) : null}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import FieldRow from "@/components/common/FieldRow";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import SectionHeader from "@/components/common/SectionHeader";
 import TextField from "@/components/common/TextField";
+import { useFocusOrder } from "@/components/handover/useFocusOrder";
 import { useFormatters } from "@/hooks/useFormatters";
 import { bindField } from "@/utils/bindField";
 import { CERTIFICATE_FIELD_LIMITS } from "@/utils/certificateForm";
@@ -15,11 +16,13 @@ const PRIVATE_INPUT_PROPS = { autoComplete: "off", autoCorrect: false, important
 export default function CertificateFields({ formik, owner, assignment }) {
   const { t } = useTranslation();
   const { formatUserName } = useFormatters();
+  const getFocusProps = useFocusOrder();
   const lawyers = { owner, assignee: assignment.assignee };
 
-  const getFieldProps = (name) => ({
+  const getFieldProps = (name, nextName) => ({
     label: t(`handover.certificate.fields.${name}`),
     ...bindField(formik, name),
+    ...getFocusProps(name, nextName),
   });
   const getMultilineProps = (name) => ({
     ...getFieldProps(name),
@@ -35,31 +38,35 @@ export default function CertificateFields({ formik, owner, assignment }) {
         icon="lock-closed"
         message={t("handover.certificate.privacyNotice")}
       />
-      <TextField {...getFieldProps("clientName")} {...PRIVATE_INPUT_PROPS} autoCapitalize="words" />
+      <TextField
+        {...getFieldProps("clientName", "clientAddress")}
+        {...PRIVATE_INPUT_PROPS}
+        autoCapitalize="words"
+      />
       <TextField {...getMultilineProps("clientAddress")} {...PRIVATE_INPUT_PROPS} />
       <TextField
-        {...getFieldProps("notary")}
+        {...getFieldProps("notary", "notaryDate")}
         {...PRIVATE_INPUT_PROPS}
         autoCapitalize="words"
         placeholder={t("handover.certificate.placeholders.notary")}
       />
       <FieldRow>
         <TextField
-          {...getFieldProps("notaryDate")}
+          {...getFieldProps("notaryDate", "journalNumber")}
           {...PRIVATE_INPUT_PROPS}
           keyboardType="numbers-and-punctuation"
           placeholder={t("handover.certificate.placeholders.notaryDate")}
         />
         <TextField
-          {...getFieldProps("journalNumber")}
+          {...getFieldProps("journalNumber", "court")}
           {...PRIVATE_INPUT_PROPS}
           keyboardType="numbers-and-punctuation"
         />
       </FieldRow>
 
       <SectionHeader title={t("handover.certificate.sections.scope")} className="mt-3" />
-      <TextField {...getFieldProps("court")} autoCapitalize="words" />
-      <TextField {...getFieldProps("fileNumber")} autoCorrect={false} />
+      <TextField {...getFieldProps("court", "fileNumber")} autoCapitalize="words" />
+      <TextField {...getFieldProps("fileNumber", "scope")} autoCorrect={false} />
       <TextField {...getMultilineProps("scope")} />
 
       {Object.entries(lawyers).map(([role, user]) => (
@@ -72,7 +79,7 @@ export default function CertificateFields({ formik, owner, assignment }) {
           {role === "assignee" && !assignment.acknowledgedAt ? (
             <NoticeBanner tone="info" message={t("handover.certificate.officeHidden")} />
           ) : null}
-          <TextField {...getFieldProps(`${role}Tax`)} autoCapitalize="words" />
+          <TextField {...getFieldProps(`${role}Tax`, `${role}Address`)} autoCapitalize="words" />
           <TextField {...getMultilineProps(`${role}Address`)} />
         </Fragment>
       ))}

@@ -3,26 +3,41 @@ import { View } from "react-native";
 import AppText from "@/components/common/AppText";
 import Divider from "@/components/common/Divider";
 import { ThemeScope } from "@/contexts/ThemeContext";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { palettes } from "@/styles/palette";
+
+function PreviewRow({ label, value }) {
+  const isStacked = useIsNarrowWindow();
+
+  return (
+    <View
+      accessible
+      accessibilityLanguage="tr"
+      className={isStacked ? "flex-col" : "flex-row gap-3"}
+    >
+      <AppText variant="caption" className={isStacked ? "w-full" : "w-[38%]"}>
+        {label}
+      </AppText>
+      <View className={isStacked ? "w-full" : "flex-1"}>
+        {value ? (
+          <AppText variant="caption" color="foreground">
+            {value}
+          </AppText>
+        ) : (
+          <View className="h-4 border-b border-outline-strong" />
+        )}
+      </View>
+    </View>
+  );
+}
 
 function PreviewSection({ heading, rows }) {
   return (
     <View className="gap-1.5">
       <AppText variant="badge">{heading}</AppText>
       <Divider />
-      {rows.map(({ label, value }) => (
-        <View key={label} accessible accessibilityLanguage="tr" className="flex-row gap-3">
-          <AppText variant="caption" className="w-[38%]">
-            {label}
-          </AppText>
-          {value ? (
-            <AppText variant="caption" color="foreground" className="flex-1">
-              {value}
-            </AppText>
-          ) : (
-            <View className="mb-1 flex-1 border-b border-outline-strong" />
-          )}
-        </View>
+      {rows.map((row) => (
+        <PreviewRow key={row.label} {...row} />
       ))}
     </View>
   );

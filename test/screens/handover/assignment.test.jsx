@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import JobDetailScreen from "@/app/jobs/JobDetailScreen";
 
@@ -8,7 +9,7 @@ import { renderJobScreen } from "./renderJobScreen";
 
 const renderJobDetail = (job, options) => renderJobScreen(JobDetailScreen, job, options);
 
-describe("acknowledgement", () => {
+describe("attendance", () => {
   test("shows the current time and fee before the assignee confirms", async () => {
     const { pressButton } = await renderJobDetail(buildTakenJob({ feeKurus: 300_000 }));
 
@@ -79,6 +80,23 @@ describe("contact", () => {
     await screen.findByRole("button", { name: "Message" });
 
     expect(screen.queryByRole("button", { name: /^Call/ })).toBeNull();
+  });
+});
+
+describe("contact in a narrow window", () => {
+  beforeEach(() => {
+    jest
+      .spyOn(Dimensions, "get")
+      .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 1 });
+  });
+  afterEach(() => Dimensions.get.mockRestore());
+
+  test("dials from a button with a visible label", async () => {
+    const { user, services } = await renderJobDetail(buildTakenJob());
+
+    await user.press(await screen.findByText("Call"));
+
+    expect(services.systemActions.dialNumber).toHaveBeenCalledWith("+905320000001");
   });
 });
 

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import CaseDetailsScreen from "@/app/handover/CaseDetailsScreen";
 
@@ -66,6 +66,17 @@ test("tells the assignee when the owner has written nothing", async () => {
   await renderJobScreen(CaseDetailsScreen, buildTakenJob());
 
   expect(await screen.findByRole("heading", { name: "No case details" })).toBeOnTheScreen();
+});
+
+test("lets the assignee ask for missing details", async () => {
+  const { pressButton, getCurrentRoute } = await renderJobScreen(
+    CaseDetailsScreen,
+    buildTakenJob(),
+  );
+
+  await pressButton("Message your colleague");
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe("Thread"));
 });
 
 test("is unavailable to an applicant", async () => {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import CertificateFormScreen from "@/app/handover/CertificateFormScreen";
 import CertificateScreen from "@/app/handover/CertificateScreen";
@@ -39,6 +39,17 @@ describe("status", () => {
     expect(await screen.findByText("Missing")).toBeOnTheScreen();
     expect(screen.queryByRole("switch")).toBeNull();
     expect(screen.queryByRole("button", { name: "Prepare certificate" })).toBeNull();
+  });
+
+  test("the assignee opens the thread to ask for a missing certificate", async () => {
+    const { pressButton, getCurrentRoute } = await renderJobScreen(
+      CertificateScreen,
+      buildTakenJob(),
+    );
+
+    await pressButton("Message your colleague");
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe("Thread"));
   });
 });
 

@@ -87,6 +87,17 @@ test("refuses a next hearing without a time", async () => {
   expect(await screen.findByText("Choose both the date and the time.")).toBeOnTheScreen();
 });
 
+test("points to a field error from the footer", async () => {
+  const { pressButton } = await renderReport();
+  await pickDateTime("Date", "2027-04-06");
+
+  await pressButton("Mark done");
+
+  expect(
+    await screen.findByText("Some details are not valid. Check them and try again."),
+  ).toBeOnTheScreen();
+});
+
 test("refuses a next hearing in the past", async () => {
   const { pressButton } = await renderReport();
   await pickDateTime("Date", "2027-01-11");

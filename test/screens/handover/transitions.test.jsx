@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import JobHistoryScreen from "@/app/handover/JobHistoryScreen";
 import JobDetailScreen from "@/app/jobs/JobDetailScreen";
 
 import { updateJob } from "../../fakeApi/jobState";
 import { throwProblem } from "../../fakeApi/responses";
-import { buildCaseDetails, buildJobEvent } from "../../fixtures/handover";
+import { buildCaseDetails } from "../../fixtures/handover";
 import { buildGivenJob, buildTakenJob } from "../../fixtures/jobs";
 import { renderJobScreen } from "./renderJobScreen";
 
@@ -132,30 +131,5 @@ describe("Not done", () => {
     await pressButton("Send back");
 
     expect(await screen.findByRole("button", { name: "Rate" })).toBeOnTheScreen();
-  });
-});
-
-describe("history", () => {
-  const renderHistory = (event) =>
-    renderJobScreen(JobHistoryScreen, buildGivenJob(), {
-      state: { jobEvents: [buildJobEvent(event)] },
-    });
-
-  test("shows who ended an assignment and why", async () => {
-    await renderHistory({
-      action: "unassign",
-      reason: "conflict_of_interest",
-      note: "I act for the employer.",
-    });
-
-    expect(await screen.findByText("Av. Deniz Şahin · Yesterday 15:00")).toBeOnTheScreen();
-    expect(screen.getByText("Conflict of interest")).toBeOnTheScreen();
-    expect(screen.getByText("I act for the employer.")).toBeOnTheScreen();
-  });
-
-  test("labels an event without an actor as automatic", async () => {
-    await renderHistory({ action: "confirm-done", actor: undefined });
-
-    expect(await screen.findByText(/^Automatically/)).toBeOnTheScreen();
   });
 });

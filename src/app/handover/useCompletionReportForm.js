@@ -12,7 +12,7 @@ import { createReportSchema, getReportFormValues } from "@/utils/completionRepor
  * Returns the formik of the completion report, and saves every edit as the job's draft. The form
  * starts from that draft or, after "Not done", from the rejected report.
  */
-export function useReportForm(job, onSubmit) {
+export function useCompletionReportForm(job, onSubmit) {
   const { t } = useTranslation();
   const store = useStore();
   const { clock } = useServices();

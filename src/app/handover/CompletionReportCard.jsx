@@ -38,7 +38,7 @@ function NextHearingRow({ job, nextHearingAt }) {
   );
 }
 
-export default function ReportCard({ job }) {
+export default function CompletionReportCard({ job }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const hearingRecords = useSharedAttachments(job, "hearing_record");
