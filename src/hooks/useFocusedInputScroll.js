@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
-import { Keyboard, TextInput } from "react-native";
+import { TextInput } from "react-native";
+import { KeyboardEvents } from "react-native-keyboard-controller";
 
 /** Space above the input for its label. */
 const LABEL_MARGIN = 32;
@@ -12,7 +13,8 @@ export function useFocusedInputScroll() {
   const scrollViewRef = useRef(null);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () => {
+    // On Android, React Native's own event precedes the animation that shrinks the view.
+    const subscription = KeyboardEvents.addListener("keyboardDidShow", () => {
       const scrollView = scrollViewRef.current;
       const input = TextInput.State.currentlyFocusedInput();
       if (!scrollView || !input) return;
