@@ -32,8 +32,6 @@ export const api = createApi({
     "JobHistory",
     "JobList",
     "Me",
-    "Message",
-    "Notification",
     "Presence",
     "Review",
     "Thread",

@@ -1,6 +1,14 @@
 import { api, cursorPagingOptions } from "@/store/api";
 import { cacheReturnedJob, defineJobAction } from "@/store/jobsApi";
 
+/** Returns the tags of the data of `jobId` that only its owner and its assignee may read. */
+export function getPrivateDataTags(jobId) {
+  return [
+    { type: "CaseDetails", id: jobId },
+    { type: "Attachment", id: jobId },
+  ];
+}
+
 export const handoverApi = api.injectEndpoints({
   endpoints: (build) => ({
     acknowledgeJob: defineJobAction(build, "acknowledge"),

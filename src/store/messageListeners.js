@@ -104,8 +104,9 @@ async function catchUpOnThreads(action, listenerApi) {
 /** A listed thread embeds the summary of its job. */
 async function refreshThreadsOfJob({ payload: { jobId } }, listenerApi) {
   const threads = selectListedThreads(listenerApi.getState());
-  if (threads.some((thread) => thread.jobId === jobId))
+  if (threads.some((thread) => thread.jobId === jobId)) {
     await refetchQuery(listenerApi, listThreads);
+  }
 }
 
 /** Keeps the cached threads and messages current. */

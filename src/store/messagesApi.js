@@ -25,7 +25,6 @@ export const messagesApi = api.injectEndpoints({
         url: `/threads/${threadId}/messages`,
         params: { cursor: pageParam, limit: MESSAGE_PAGE_SIZE },
       }),
-      providesTags: (result, error, threadId) => [{ type: "Message", id: threadId }],
     }),
     openThread: build.mutation({
       query: (data) => ({ method: "POST", url: "/threads", data }),

@@ -1,20 +1,11 @@
 import { api } from "@/store/api";
-import { getJobChangeTags } from "@/store/jobsApi";
 import { notificationsApi } from "@/store/notificationsApi";
 import { patchQuery, refetchQuery } from "@/store/queryUpdates";
-import { jobChanged, notificationReceived, notificationsRead } from "@/store/realtimeActions";
+import { notificationReceived, notificationsRead } from "@/store/realtimeActions";
 
 const { listNotifications, markNotificationsRead } = notificationsApi.endpoints;
 /** These notification types follow a change of the user's rating or job counts. */
 const PROFILE_CHANGE_TYPES = ["review_received", "job_completed"];
-
-function invalidateJob({ payload: { jobId } }, { dispatch }) {
-  const handoverTags = [
-    { type: "CaseDetails", id: jobId },
-    { type: "Attachment", id: jobId },
-  ];
-  dispatch(api.util.invalidateTags([...getJobChangeTags(jobId), ...handoverTags]));
-}
 
 function refreshNotifications({ payload: { type } }, listenerApi) {
   const profileTags = PROFILE_CHANGE_TYPES.includes(type) ? ["Me", "Review"] : [];
@@ -33,9 +24,8 @@ function markCachedNotificationsRead({ payload: { jobId } }, listenerApi) {
   });
 }
 
-/** Keeps the cached jobs, notifications and unread counts current. */
+/** Keeps the cached notifications and unread counts current. */
 export function addNotificationListeners(startListening) {
-  startListening({ actionCreator: jobChanged, effect: invalidateJob });
   startListening({ actionCreator: notificationReceived, effect: refreshNotifications });
   startListening({ actionCreator: notificationsRead, effect: markCachedNotificationsRead });
   startListening({

@@ -21,8 +21,9 @@ export const { selectNotificationPermission } = notificationPermissionSlice.sele
 export function refreshNotificationPermission() {
   return async (dispatch, getState, { notifications }) => {
     const status = await notifications.getPermissionStatus();
-    if (status !== selectNotificationPermission(getState()))
+    if (status !== selectNotificationPermission(getState())) {
       dispatch(notificationPermissionChanged(status));
+    }
     return status;
   };
 }

@@ -5,7 +5,6 @@ export const notificationsApi = api.injectEndpoints({
     listNotifications: build.infiniteQuery({
       infiniteQueryOptions: cursorPagingOptions,
       query: ({ pageParam }) => ({ url: "/me/notifications", params: { cursor: pageParam } }),
-      providesTags: ["Notification"],
     }),
     getUnreadCounts: build.query({
       query: () => ({ url: "/me/unread-counts" }),

@@ -1,6 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
 import { api } from "@/store/api";
+import { getPrivateDataTags } from "@/store/handoverApi";
 import { jobsApi } from "@/store/jobsApi";
 import { appStarted } from "@/store/lifecycleActions";
 import { catchUpRequested, jobChanged } from "@/store/realtimeActions";
@@ -45,12 +46,7 @@ function isAccessRevocation(action) {
 function evictPrivateData(action, { dispatch, extra: { fileSharing } }) {
   const jobId = action.meta.arg.originalArgs;
   // Invalidation deletes an entry without subscribers; for any other, the refused refetch does.
-  dispatch(
-    api.util.invalidateTags([
-      { type: "CaseDetails", id: jobId },
-      { type: "Attachment", id: jobId },
-    ]),
-  );
+  dispatch(api.util.invalidateTags(getPrivateDataTags(jobId)));
   dispatch(reportDraftRemoved(jobId));
   dispatch(jobUploadsRemoved(jobId));
   fileSharing.deleteCachedFiles();

@@ -1,6 +1,6 @@
 import { appForegrounded, appStarted } from "@/store/lifecycleActions";
 import { notificationsApi } from "@/store/notificationsApi";
-import { hasOnlineTokenChanged, selectOnlineToken } from "@/store/realtimeListeners";
+import { hasOnlineTokenChanged, selectOnlineToken } from "@/store/onlineToken";
 import { logger } from "@/utils/logger";
 
 const { updatePushToken } = notificationsApi.endpoints;

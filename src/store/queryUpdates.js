@@ -1,8 +1,7 @@
 import { api } from "@/store/api";
 import { selectIsSessionActive } from "@/store/sessionSlice";
 
-// A response in flight may predate the socket event being handled, so both updates outlast it.
-
+/** A response in flight may predate the socket event being handled, and would overwrite it. */
 async function waitUntilSettled({ condition, getState }, endpoint, queryArg) {
   const selectQuery = endpoint.select(queryArg);
   const isSettled = () => !selectQuery(getState()).isLoading;

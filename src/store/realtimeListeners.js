@@ -1,4 +1,5 @@
-import { connectionCheckRequested, selectIsOnline } from "@/store/connectivitySlice";
+import { connectionCheckRequested } from "@/store/connectivitySlice";
+import { hasOnlineTokenChanged, selectOnlineToken } from "@/store/onlineToken";
 import {
   catchUpRequested,
   jobChanged,
@@ -8,23 +9,9 @@ import {
   readReceiptReceived,
   threadChanged,
 } from "@/store/realtimeActions";
-import {
-  accountSuspended,
-  selectIsSessionActive,
-  selectToken,
-  sessionExpired,
-} from "@/store/sessionSlice";
+import { accountSuspended, sessionExpired } from "@/store/sessionSlice";
 
 const REFUSAL_ACTIONS = { unauthorized: sessionExpired, account_suspended: accountSuspended };
-
-/** Returns the session token while the session is active and the API is reachable, or else null. */
-export function selectOnlineToken(state) {
-  return selectIsSessionActive(state) && selectIsOnline(state) ? selectToken(state) : null;
-}
-
-export function hasOnlineTokenChanged(action, state, previousState) {
-  return selectOnlineToken(state) !== selectOnlineToken(previousState);
-}
 
 function updateSocketConnection(action, { dispatch, getState, extra: { realtime } }) {
   const token = selectOnlineToken(getState());

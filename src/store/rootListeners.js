@@ -1,6 +1,7 @@
 import { addAlarmListeners } from "@/store/alarmListeners";
 import { addCacheListeners } from "@/store/cacheListeners";
 import { addConnectivityListeners } from "@/store/connectivityListeners";
+import { addJobListeners } from "@/store/jobListeners";
 import { addLifecycleListeners } from "@/store/lifecycleListeners";
 import { addMembershipListeners } from "@/store/membershipListeners";
 import { addMessageListeners } from "@/store/messageListeners";
@@ -29,6 +30,7 @@ export function addRootListeners(startListening) {
   addRealtimeListeners(startListening);
   addMessageListeners(startListening);
   addOutboxListeners(startListening);
+  addJobListeners(startListening);
   addNotificationListeners(startListening);
   addPushListeners(startListening);
   addPushTokenListeners(startListening);

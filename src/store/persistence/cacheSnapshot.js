@@ -4,7 +4,7 @@ import { isOfflineJobQuery } from "@/store/offlineJobs";
 import { truncatePages } from "@/store/pageTruncation";
 import { countStoredBytes } from "@/store/persistence/countStoredBytes";
 
-/** Leaves room under 1.5 MB for redux-persist's envelope. Android cannot read a row over 2 MB. */
+/** Stays under 1.5 MB with redux-persist's own fields. Android cannot read a row over 2 MB. */
 const MAX_SNAPSHOT_BYTES = 1_450_000;
 
 /** Reduces `entry` to its last successful response. Memoized, because measuring serializes it. */
