@@ -22,7 +22,9 @@ export function createFakeStoreClient({ storage, clock }) {
 
   async function connect() {
     if (settings.isSlow) await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
-    if (settings.outcome === "unavailable") throw new Error("`outcome` is unavailable.");
+    if (settings.outcome === "unavailable") {
+      throw new Error('The fake store\'s outcome setting is "unavailable".');
+    }
   }
 
   async function readReceipts() {
@@ -43,7 +45,9 @@ export function createFakeStoreClient({ storage, clock }) {
 
     async buyProduct({ productId, accountId }) {
       await connect();
-      if (settings.outcome === "failed") throw new Error("`outcome` is failed.");
+      if (settings.outcome === "failed") {
+        throw new Error('The fake store\'s outcome setting is "failed".');
+      }
       if (settings.outcome === "cancelled") return { status: "cancelled" };
 
       const receipt = `fake:${productId}:${accountId}:${clock.now().getTime()}`;

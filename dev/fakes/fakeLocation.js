@@ -30,7 +30,7 @@ export function createFakeLocation(initialSettings, onSettingsChange) {
     async openInMapsApp() {},
 
     async getCurrentPosition() {
-      if (!settings.position) throw new Error("The fake location service has no position");
+      if (!settings.position) throw new Error("The fake location's position setting is null.");
       return settings.position;
     },
 

@@ -49,8 +49,9 @@ export function createFakeApi({ state: stateOverrides, handlers: handlerOverride
       ({ method, pathPattern }) => method === config.method && pathPattern.test(config.url),
     );
     const handler = handlers[operation?.route];
-    if (!handler)
+    if (!handler) {
       throw new Error(`The fake API has no handler for ${config.method} ${config.url}.`);
+    }
 
     const request = toRequest(config, operation);
     operation.assertValidRequest(request);

@@ -1,13 +1,16 @@
 import PlaceholderAdSlot from "@/services/device/PlaceholderAdSlot";
 import { createHttpClient } from "@/services/httpClient";
+import { createRealtimeClient } from "@/services/realtimeClient";
 
 import DateTimePicker from "../../dev/browser/DateTimePicker";
 import { haptics } from "../../dev/browser/haptics";
 import { createFakeStoreClient } from "../../dev/fakes/createFakeStoreClient";
 import { createFakeAlarms } from "../../dev/fakes/fakeAlarms";
 import { createFakeLocation } from "../../dev/fakes/fakeLocation";
+import { createFakeNotifications } from "../../dev/fakes/fakeNotifications";
+import { createFakePush } from "../../dev/fakes/fakePush";
+import { createFakeSocketServer } from "../fakeApi/createFakeSocketServer";
 import { createId } from "../fixtures/ids";
-import { createMessagingServices } from "./createMessagingServices";
 import {
   createFakeClock,
   createFakeDeepLinks,
@@ -20,6 +23,7 @@ import { createFileServiceFakes } from "./fileServiceFakes";
 
 /** A Monday morning in Turkey. */
 export const TEST_NOW = new Date("2027-01-11T09:00:00+03:00");
+export const TEST_PUSH_TOKEN = "test-push-token";
 
 const TEST_CONFIG = {
   apiUrl: "https://api.example.com",
@@ -32,6 +36,7 @@ const TEST_CONFIG = {
 export function createTestServices({ fakeApi, url }) {
   const clock = createFakeClock(TEST_NOW);
   const storage = createMemoryStorage();
+  const socketServer = createFakeSocketServer(fakeApi);
 
   return {
     config: TEST_CONFIG,
@@ -47,7 +52,11 @@ export function createTestServices({ fakeApi, url }) {
     tokenStorage: createMemoryTokenStorage(),
     AdSlot: PlaceholderAdSlot,
     storeClient: createFakeStoreClient({ storage, clock }),
-    ...createMessagingServices(fakeApi),
+    notifications: createFakeNotifications(),
+    push: createFakePush({ token: TEST_PUSH_TOKEN }),
+    realtime: createRealtimeClient({ createSocket: socketServer.createSocket }),
+    // Not a service: tests emit the server's events through it.
+    socketServer,
     ...createFileServiceFakes(),
     alarms: createFakeAlarms(),
     appearance: { setTheme: jest.fn() },

@@ -2,14 +2,19 @@ import { buildEmailFormSchema, extractSignInCode, normalizeEmail } from "@/utils
 
 const schema = buildEmailFormSchema((key) => key);
 
-test.each([
+describe.each([
   "info@example.com",
   " INFO@EXAMPLE.COM ",
   "İNFO@example.com",
   "\u202Ainfo@example.com\u202C ",
-])("%p is the address info@example.com", (email) => {
-  expect(schema.isValidSync({ email })).toBe(true);
-  expect(normalizeEmail(email)).toBe("info@example.com");
+])("%p", (email) => {
+  test("is an address", () => {
+    expect(schema.isValidSync({ email })).toBe(true);
+  });
+
+  test("is normalized to info@example.com", () => {
+    expect(normalizeEmail(email)).toBe("info@example.com");
+  });
 });
 
 test.each(["", "info", "info@example", "ınfo@example.com", "a@example.com, b@example.com"])(

@@ -5,9 +5,9 @@ import { catchUpRequested, jobChanged } from "@/store/realtimeActions";
 import { reportDraftChanged, selectReportDraft } from "@/store/reportDraftsSlice";
 import { signedOut } from "@/store/sessionSlice";
 
-import { buildAttachment, buildCaseDetails } from "../fixtures/handover";
-import { buildGivenJob, buildTakenJob } from "../fixtures/jobs";
-import { startTestStore, waitForState } from "../support/startTestStore";
+import { buildAttachment, buildCaseDetails } from "../../fixtures/handover";
+import { buildGivenJob, buildTakenJob } from "../../fixtures/jobs";
+import { startTestStore, waitForState } from "../../support/startTestStore";
 
 const DRAFT = { summary: "First witness heard." };
 const PRIVATE_VALUES = ["2026/418 E.", "Duruşma tutanağı.pdf", "+905320000001", DRAFT.summary];

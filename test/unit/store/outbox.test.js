@@ -10,11 +10,11 @@ import {
 import { sessionExpired } from "@/store/sessionSlice";
 import { signOut, startSession } from "@/store/sessionThunks";
 
-import { createId } from "../fixtures/ids";
-import { buildThread } from "../fixtures/messages";
-import { buildMe } from "../fixtures/users";
-import { flushPromises } from "../support/flushPromises";
-import { startTestStore, waitForState } from "../support/startTestStore";
+import { createId } from "../../fixtures/ids";
+import { buildThread } from "../../fixtures/messages";
+import { buildMe } from "../../fixtures/users";
+import { flushPromises } from "../../support/flushPromises";
+import { startTestStore, waitForState } from "../../support/startTestStore";
 
 const thread = buildThread();
 

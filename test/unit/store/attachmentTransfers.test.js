@@ -4,10 +4,10 @@ import { AxiosError } from "axios";
 import { attachmentsApi } from "@/store/attachmentsApi";
 import { selectJobUploads, uploadRemoved, uploadsQueued } from "@/store/uploadsSlice";
 
-import { throwProblem } from "../fakeApi/responses";
-import { buildAttachment, buildPickedFile } from "../fixtures/handover";
-import { createId } from "../fixtures/ids";
-import { startTestStore } from "../support/startTestStore";
+import { throwProblem } from "../../fakeApi/responses";
+import { buildAttachment, buildPickedFile } from "../../fixtures/handover";
+import { createId } from "../../fixtures/ids";
+import { startTestStore } from "../../support/startTestStore";
 
 const neverRespond = () => new Promise(() => {});
 

@@ -4,11 +4,11 @@ import { cityAlertsApi } from "@/store/cityAlertsApi";
 import { membershipsApi, selectHasEntitlement } from "@/store/membershipsApi";
 import { selectNotificationPermission } from "@/store/notificationPermissionSlice";
 
-import { throwProblem } from "../fakeApi/responses";
-import { buildEntitlements } from "../fixtures/memberships";
-import { CURRENT_USER_ID } from "../fixtures/users";
-import { TEST_NOW } from "../support/createTestServices";
-import { startTestStore } from "../support/startTestStore";
+import { throwProblem } from "../../fakeApi/responses";
+import { buildEntitlements } from "../../fixtures/memberships";
+import { CURRENT_USER_ID } from "../../fixtures/users";
+import { TEST_NOW } from "../../support/createTestServices";
+import { startTestStore } from "../../support/startTestStore";
 
 const { getEntitlements, purchaseProduct, restorePurchases } = membershipsApi.endpoints;
 
