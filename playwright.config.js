@@ -57,5 +57,6 @@ module.exports = defineConfig({
       timeout: 600_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: "timings", testMatch: "*.timings.js", timeout: 900_000 },
   ],
 });

@@ -20,14 +20,6 @@ async function proxyApiSockets(context) {
   });
 }
 
-// Playwright's Date constructor ignores subclasses, so a TZDate would use the device's time zone.
-function restoreDateSubclassing() {
-  globalThis.Date = new Proxy(Date, {
-    construct: (ClockDate, dateArguments, { prototype }) =>
-      Object.setPrototypeOf(new ClockDate(...dateArguments), prototype),
-  });
-}
-
 /** Creates a browser context whose app uses the server at `apiUrl`, signed in with `token`. */
 export async function createDevice(browser, { appUrl, apiUrl, token, storage, time, ...options }) {
   const { origin } = new URL(appUrl);
@@ -42,8 +34,7 @@ export async function createDevice(browser, { appUrl, apiUrl, token, storage, ti
 
   // Chromium treats a page that started offline as public, and asks before it reaches the server.
   await context.grantPermissions(["local-network-access"], { origin });
-  await context.clock.install({ time });
-  await context.addInitScript(restoreDateSubclassing);
+  if (time) await context.clock.install({ time });
   await proxyApiSockets(context);
   // Against a running preview, saving a file must not reload the page under test.
   await context.routeWebSocket(METRO_SOCKET_URL, () => {});
