@@ -53,6 +53,16 @@ test("the assignee reads the owner's case details offline", async ({ createUser,
   await expect(page.getByText("2026/418 E.")).toBeVisible();
 });
 
+test("the return key moves through the case details form", async ({ createUser, openApp }) => {
+  const { owner, deepLink } = await createHandover(createUser);
+  const page = await openApp(owner, deepLink);
+  await pressButton(page, /^Case details/);
+
+  await page.getByLabel("Court", { exact: true }).press("Enter");
+
+  await expect(page.getByLabel("File number")).toBeFocused();
+});
+
 test("a certificate with every field at its limit is one page of text", async ({
   createUser,
   openApp,
@@ -155,9 +165,12 @@ test("the owner posts the next hearing from the report", async ({ createUser, op
     });
 });
 
-test("a paid fee is marked received and exported", async ({ createUser, openApp }) => {
+test("the assignee marks a fee received that the owner marked paid", async ({
+  createUser,
+  openApp,
+}) => {
   const { owner, assignee, jobPath, deepLink } = await createHandover(createUser);
-  await assignee.post(`${jobPath}/mark-done`, { expensesKurus: 8550 });
+  await assignee.post(`${jobPath}/mark-done`, {});
   const ownerPage = await openApp(owner, deepLink);
   await pressButton(ownerPage, /^Payment/);
   await pressButton(ownerPage, "Mark paid");
@@ -165,7 +178,17 @@ test("a paid fee is marked received and exported", async ({ createUser, openApp 
 
   await pressButton(page, /^Paid.*Witness hearing/);
   await pressButton(page, "Mark received");
+
   await expect(page.getByText("Received", { exact: true })).toBeVisible();
+});
+
+test("the exported CSV has a fee's amounts and payment dates", async ({ createUser, openApp }) => {
+  const { owner, assignee, jobPath } = await createHandover(createUser);
+  const { assignment } = await assignee.post(`${jobPath}/mark-done`, { expensesKurus: 8550 });
+  for (const user of [owner, assignee])
+    await user.put(`/assignments/${assignment.id}/payment`, { isSettled: true });
+  const page = await openApp(assignee, { path: "fees" });
+
   const csv = await downloadFile(page, "Export CSV");
 
   expect(String(csv)).toContain('"2500,00";"85,50";"2585,50";"11.01.2027";"11.01.2027"');
@@ -190,10 +213,7 @@ test("unassigning removes the case details from the former assignee's phone", as
   await expect.poll(() => readStorage(assigneePage)).not.toContain(CASE_DETAILS.fileNumber);
 });
 
-test("Not done returns the job to the assignee and is kept in the history", async ({
-  createUser,
-  openApp,
-}) => {
+test("Not done returns the job to the assignee", async ({ createUser, openApp }) => {
   const { owner, assignee, jobPath, deepLink } = await createHandover(createUser);
   await assignee.post(`${jobPath}/mark-done`, {});
   const page = await openApp(owner, deepLink);
@@ -201,10 +221,19 @@ test("Not done returns the job to the assignee and is kept in the history", asyn
   await pressButton(page, "Not done");
   await page.getByLabel("What is missing").fill("The record is missing.");
   await pressButton(page, "Send back");
+
   await expect(page.getByText(/You marked this job as not done/)).toBeVisible();
+  expect(await assignee.get(jobPath)).toMatchObject({ status: "assigned", autoCompleteAt: null });
+});
+
+test("the history shows the note of a rejected completion", async ({ createUser, openApp }) => {
+  const { owner, assignee, jobPath, deepLink } = await createHandover(createUser);
+  await assignee.post(`${jobPath}/mark-done`, {});
+  await owner.post(`${jobPath}/reject-completion`, { note: "The record is missing." });
+  const page = await openApp(owner, deepLink);
+
   await pressButton(page, "More");
   await pressButton(page, "History");
 
   await expect(page.getByText("The record is missing.", { exact: true })).toBeVisible();
-  expect(await assignee.get(jobPath)).toMatchObject({ status: "assigned", autoCompleteAt: null });
 });
