@@ -65,6 +65,8 @@ module.exports = {
   plugins: [
     "@react-native-community/datetimepicker",
     "@rnmapbox/maps",
+    // A build from Xcode 27 stops at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-image-picker", { microphonePermission: false }],
     ["expo-localization", { supportedLocales: Object.keys(USAGE_DESCRIPTIONS) }],
     [

@@ -91,6 +91,11 @@ function checkSystemColors(projectDirectory) {
   }
 }
 
+function checkIosSceneLifecycle(projectDirectory) {
+  const plistPath = path.join(projectDirectory, "ios/Yerime/Info.plist");
+  assert.match(readFileSync(plistPath, "utf8"), /UIApplicationSceneManifest/);
+}
+
 const projectDirectory = mkdtempSync(path.join(tmpdir(), "yerime-prebuild-"));
 try {
   for (const name of ["app.config.js", "assets", "config", "package.json"]) {
@@ -102,7 +107,8 @@ try {
   assert.deepEqual(await listAndroidPermissions(projectDirectory), EXPECTED_ANDROID_PERMISSIONS);
   checkIosUsageDescriptions(projectDirectory);
   checkSystemColors(projectDirectory);
-  console.log("The permissions, usage descriptions and system colours are as expected.");
+  checkIosSceneLifecycle(projectDirectory);
+  console.log("Both native projects are as expected.");
 } finally {
   rmSync(projectDirectory, { recursive: true });
 }
