@@ -27,8 +27,13 @@ const IMPORT_ZONES = [
 
 const MISSING_HERMES_APIS = [
   { property: "toSorted" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Map", property: "groupBy" },
+  { object: "Object", property: "groupBy" },
+  { object: "Promise", property: "withResolvers" },
   { object: "crypto", property: "randomUUID" },
   { object: "Intl", property: "ListFormat" },
+  { object: "Intl", property: "PluralRules" },
   { object: "Intl", property: "RelativeTimeFormat" },
   { object: "Intl", property: "Segmenter" },
 ];
