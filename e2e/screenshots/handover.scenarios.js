@@ -1,3 +1,4 @@
+import { goOffline, goOnline } from "../support/device.js";
 import {
   CASE_DETAILS,
   chooseFile,
@@ -28,11 +29,15 @@ function createHandoverSetUp(role) {
   };
 }
 
+function waitForText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
 /** Creates a state that presses `buttonNames` in order and waits for `expectedText`. */
 function createState(buttonNames, expectedText) {
   return async (page) => {
     for (const name of buttonNames) await pressButton(page, name);
-    await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
+    await waitForText(page, expectedText);
   };
 }
 
@@ -41,10 +46,14 @@ defineScenario("handover-assignee", {
   getContent: (page) => page.getByText(CASE_DETAILS.fileNumber),
   states: {
     acknowledge: createState(["I will attend"], "Will you attend?"),
-    "case-details": createState(["Cancel", /^Case details/], "Private to this job"),
-    certificate: createState(["Back", /^Authorisation certificate/], "You need this certificate"),
+    certificate: createState(["Cancel", /^Authorisation certificate/], "You need this certificate"),
     report: createState(["Back", "Mark done"], "Completion report"),
+    "report-invalid": async (page) => {
+      await page.getByLabel("Expenses").fill("2bin");
+      await createState(["Mark done"], "Enter one amount")(page);
+    },
     "report-file": async (page) => {
+      await page.getByLabel("Expenses").fill("85");
       await page.getByLabel("What happened").fill(REPORT.summary);
       await chooseFile(page, "Add files", { name: "Duruşma tutanağı.pdf" });
       await page.getByRole("button", { name: /^Delete/ }).waitFor();
@@ -70,25 +79,96 @@ defineScenario("handover-owner", {
     },
     "certificate-form": createState(["Prepare certificate"], "Client's name"),
     "certificate-preview": createState(["Preview"], "Share PDF"),
+    "certificate-attached": async (page, { owner, job }) => {
+      await uploadAttachment(owner, job, { fileName: "Yetki belgesi.pdf", kind: "certificate" });
+      await createState(["Close", "Back"], "Yetki belgesi.pdf")(page);
+    },
     "marked-done": async (page, { assignee, job }) => {
       await uploadAttachment(assignee, job, {
         fileName: "Hearing record.pdf",
         kind: "hearing_record",
       });
       await assignee.post(`/jobs/${job.id}/mark-done`, REPORT);
-      await createState(["Close", "Back", "Back"], "Hearing record.pdf")(page);
+      await createState(["Back"], "Hearing record.pdf")(page);
     },
     payment: createState([/^Payment/], "Total"),
     "not-done": createState(["Close", "Not done", "Send back"], "Tell your colleague"),
-    history: async (page) => {
+    "sent-back": async (page) => {
       await page.getByLabel("What is missing").fill("The second page of the record is missing.");
-      await createState(["Send back", "More", "History"], "Substitute assigned")(page);
+      await createState(["Send back"], "You marked this job as not done")(page);
     },
     reopened: async (page, { assignee, job }) => {
       await assignee.post(`/jobs/${job.id}/unassign`, { reason: "unavailable" });
-      await createState(["Back"], "is no longer assigned")(page);
+      await page.getByText("is no longer assigned").waitFor();
     },
   },
+});
+
+defineScenario("handover-long-text", {
+  async setUp({ createUser }) {
+    const owner = await createUser();
+    const assignee = await createUser({ ...OFFICE_PROFILE, fullName: buildLongText(80) });
+    const title = buildLongText(80);
+    const job = await createAssignedJob({ owner, assignee, title, feeKurus: 10_000_000 });
+    await assignee.post(`/jobs/${job.id}/mark-done`, {
+      ...REPORT,
+      summary: buildLongText(2000),
+      expensesKurus: 9_999_999,
+    });
+    return { user: owner, path: `jobs/${job.id}` };
+  },
+  getContent: (page) => page.getByRole("heading", { name: "Report" }),
+  states: { payment: createState([/^Payment/], "Total") },
+});
+
+defineScenario("handover-case-details", {
+  async setUp({ createUser }) {
+    const users = { owner: await createUser(), assignee: await createUser() };
+    const job = await createAssignedJob(users);
+    return { ...users, job, user: users.assignee, path: `jobs/${job.id}` };
+  },
+  navigate: (page) => pressButton(page, /^Case details/),
+  requestPath: /\/case-details$/,
+  getContent: (page) => page.getByRole("heading", { name: "No case details" }),
+  hasOfflineState: false,
+  states: {
+    "long-text": async (page, { owner, job }) => {
+      await owner.put(`/jobs/${job.id}/case-details`, {
+        court: buildLongText(120),
+        fileNumber: buildLongText(60),
+        representedSide: buildLongText(80),
+        instructions: buildLongText(2000),
+      });
+      await page.getByText("Private to this job").waitFor();
+    },
+    offline: async (page, { owner, job }) => {
+      await owner.put(`/jobs/${job.id}/case-details`, CASE_DETAILS);
+      await waitForText(page, CASE_DETAILS.fileNumber);
+      await goOffline(page);
+      await waitForText(page, "Offline");
+    },
+    unavailable: async (page, { owner, job }) => {
+      await owner.post(`/jobs/${job.id}/unassign`, { reason: "other" });
+      await goOnline(page);
+      await page.getByText("No longer available").waitFor();
+    },
+  },
+});
+
+defineScenario("handover-history", {
+  async setUp({ createUser }) {
+    const [owner, assignee] = [await createUser(), await createUser()];
+    const job = await createAssignedJob({ owner, assignee });
+    const path = `jobs/${job.id}`;
+    await assignee.post(`/${path}/acknowledge`);
+    await assignee.post(`/${path}/mark-done`, {});
+    await owner.post(`/${path}/reject-completion`, { note: "The record is missing." });
+    await assignee.post(`/${path}/unassign`, { reason: "other", note: buildLongText(500) });
+    return { user: owner, path };
+  },
+  navigate: (page) => pressButton(page, "History"),
+  requestPath: /\/history$/,
+  getContent: (page) => page.getByText("Substitute assigned"),
 });
 
 defineScenario("handover-files", {
