@@ -1,9 +1,13 @@
 import { setMaxListeners } from "node:events";
 
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 import { Platform } from "react-native";
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's automatic cleanup first yields to the event loop, where the timers of a mounted list
+// update it outside act(). This hook is registered before that one.
+afterEach(cleanupAsync);
 
 // A catch-up adds an abort listener for each query in flight, and Node warns above 10.
 setMaxListeners(200);

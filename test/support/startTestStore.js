@@ -1,5 +1,5 @@
 import { clearAllListeners } from "@reduxjs/toolkit";
-import { act, cleanupAsync } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 
 import { api } from "@/store/api";
 import { createAppStore } from "@/store/createAppStore";
@@ -21,7 +21,6 @@ const CACHE_WRITE_INTERVAL_MS = 100;
 const teardowns = [];
 
 afterEach(async () => {
-  await cleanupAsync();
   for (const tearDown of teardowns.splice(0)) await tearDown();
 });
 
