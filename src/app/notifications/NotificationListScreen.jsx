@@ -2,22 +2,19 @@ import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
+import MarkAllReadButton from "@/app/notifications/MarkAllReadButton";
 import NotificationListHeader from "@/app/notifications/NotificationListHeader";
 import { buildNotificationListItems } from "@/app/notifications/notificationListItems";
 import AppBar from "@/components/common/AppBar";
-import Card from "@/components/common/Card";
 import EmptyState from "@/components/common/EmptyState";
-import IconButton from "@/components/common/IconButton";
 import PagedList from "@/components/common/PagedList";
 import Screen from "@/components/common/Screen";
 import SectionHeader from "@/components/common/SectionHeader";
-import SkeletonList from "@/components/common/SkeletonList";
+import NotificationListSkeleton from "@/components/notifications/NotificationListSkeleton";
 import NotificationRow from "@/components/notifications/NotificationRow";
 import { useTodayKey } from "@/contexts/CurrentTimeContext";
 import { useFormatters } from "@/hooks/useFormatters";
-import { useMutationRunner } from "@/hooks/useMutationRunner";
 import { usePagedItems } from "@/hooks/usePagedItems";
-import { useUnreadCounts } from "@/hooks/useUnreadCounts";
 import {
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
@@ -28,23 +25,6 @@ import { selectUserId } from "@/store/sessionSlice";
 const CONTENT_STYLE = { paddingTop: 0 };
 
 const getItemType = (item) => (item.heading ? "heading" : "row");
-
-function MarkAllReadButton() {
-  const { t } = useTranslation();
-  const unreadCount = useUnreadCounts().notifications;
-  const [markNotificationsRead] = useMarkNotificationsReadMutation();
-  const { runMutation, isRunning } = useMutationRunner();
-
-  return (
-    <IconButton
-      icon="checkmark-done"
-      label={t("notifications.markAllRead")}
-      disabled={unreadCount === 0}
-      isLoading={isRunning}
-      onPress={() => runMutation(() => markNotificationsRead({}))}
-    />
-  );
-}
 
 export default function NotificationListScreen({ navigation }) {
   const { t } = useTranslation();
@@ -97,11 +77,7 @@ export default function NotificationListScreen({ navigation }) {
         ListHeaderComponent={
           <NotificationListHeader hasNotifications={notifications?.length > 0} />
         }
-        skeleton={
-          <Card variant="list" className="mt-3">
-            <SkeletonList variant="row" count={5} className="pb-3" />
-          </Card>
-        }
+        skeleton={<NotificationListSkeleton />}
         emptyState={
           <EmptyState
             icon="notifications-outline"

@@ -1,22 +1,11 @@
 import { View } from "react-native";
 
 import Card from "@/components/common/Card";
+import ListRowSkeleton from "@/components/common/ListRowSkeleton";
 import NavigationBarSurface from "@/components/common/NavigationBarSurface";
 import Skeleton from "@/components/common/Skeleton";
 import SkeletonGroup from "@/components/common/SkeletonGroup";
 import { useIsShortWindow } from "@/hooks/useIsShortWindow";
-
-function RowSkeleton() {
-  return (
-    <View className="flex-row items-center gap-3 py-3">
-      <Skeleton className="h-10 w-10" />
-      <View className="flex-1 gap-2.5">
-        <Skeleton className="h-3.5 w-3/4" />
-        <Skeleton className="h-3 w-2/5" />
-      </View>
-    </View>
-  );
-}
 
 function HeadlineSkeleton() {
   return (
@@ -45,8 +34,8 @@ export default function JobDetailSkeleton() {
           </Card>
         )}
         <Card variant="list">
-          <RowSkeleton />
-          <RowSkeleton />
+          <ListRowSkeleton />
+          <ListRowSkeleton />
         </Card>
         <Card className="gap-3">
           <Skeleton className="h-4 w-1/3" />
@@ -54,7 +43,7 @@ export default function JobDetailSkeleton() {
           <Skeleton className="h-3.5 w-4/5" />
         </Card>
         <Card variant="list">
-          <RowSkeleton />
+          <ListRowSkeleton />
         </Card>
       </SkeletonGroup>
     </>

@@ -4,9 +4,10 @@ import { View } from "react-native";
 
 import Divider from "@/components/common/Divider";
 import ListRow from "@/components/common/ListRow";
-import { NOTIFICATION_APPEARANCE } from "@/components/notifications/notificationAppearance";
+import { NOTIFICATION_APPEARANCE } from "@/styles/notificationAppearance";
 
 // The list positions rows at fractional offsets, which would leave a hairline gap between them.
+// Recycled rows are drawn in any order, so both sides of the overlap must be blank.
 const OVERLAP_CLASS_NAME = "-mb-px pb-px";
 
 /**
@@ -21,7 +22,6 @@ function NotificationRow({ type, jobId, title, subtitle, isUnread, isFirst, isLa
     <View
       className={`bg-surface px-4 ${isFirst ? "rounded-t-card pt-0.5" : ""} ${isLast ? "rounded-b-card pb-0.5" : OVERLAP_CLASS_NAME}`}
     >
-      {isFirst ? null : <Divider />}
       <ListRow
         {...NOTIFICATION_APPEARANCE[type]}
         title={title}
@@ -31,6 +31,7 @@ function NotificationRow({ type, jobId, title, subtitle, isUnread, isFirst, isLa
         hasChevron={false}
         onPress={() => onPress({ type, jobId, isUnread })}
       />
+      {isLast ? null : <Divider />}
     </View>
   );
 }

@@ -1,20 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
 import { createFakeNotifications } from "../../../dev/fakes/fakeNotifications";
-import { buildMessages, buildThread } from "../../fixtures/messages";
+import { buildThread } from "../../fixtures/messages";
 import { renderApp } from "../../support/renderApp";
-import { layOutChat } from "../messages/renderThread";
 
 test("a tap on a message push that launches the app opens the thread", async () => {
   const thread = buildThread();
   const notifications = createFakeNotifications();
   notifications.tap({ url: `yerime://threads/${thread.id}` });
 
-  await renderApp({
-    state: { threads: [thread], messages: buildMessages(thread, 1) },
-    services: { notifications },
-  });
-  await layOutChat();
+  await renderApp({ state: { threads: [thread] }, services: { notifications } });
 
-  expect(await screen.findByText("Message 1")).toBeVisible();
+  expect(
+    await screen.findByRole("heading", { name: `Av. ${thread.counterpart.fullName}` }),
+  ).toBeVisible();
 });
