@@ -10,7 +10,7 @@ import { getKeyboardOverlap, GUTTER } from "@/styles/spacing";
 const FOCUSED_FIELD_MARGIN = 104;
 
 /** A form whose focused field and `footer` stay above the keyboard. */
-export default function FormScreen({ appBar, footer, children }) {
+export default function FormScreen({ appBar, footer, scrollViewRef, children }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const keyboardOverlap = getKeyboardOverlap(insets);
@@ -20,6 +20,7 @@ export default function FormScreen({ appBar, footer, children }) {
     <Screen variant="surface">
       {appBar}
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         style={{ flex: 1 }}
         contentContainerStyle={{
           flexGrow: 1,

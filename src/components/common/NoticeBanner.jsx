@@ -2,8 +2,9 @@ import { View } from "react-native";
 
 import AppText from "@/components/common/AppText";
 import Icon from "@/components/common/Icon";
-import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import TextLink from "@/components/common/TextLink";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
+import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 import { TONES } from "@/styles/tones";
 
 const DEFAULT_ICONS = {
@@ -14,6 +15,7 @@ const DEFAULT_ICONS = {
   accent: "alert-circle",
 };
 
+/** A tinted message. Its action is beside it, or under it in a narrow window. */
 export default function NoticeBanner({
   message,
   tone = "warning",
@@ -24,6 +26,14 @@ export default function NoticeBanner({
 }) {
   const { fillClassName, color } = TONES[tone];
   useVoiceOverAnnouncement(tone === "accent" ? message : null);
+  const isNarrowWindow = useIsNarrowWindow();
+  const actionProps = {
+    role: "button",
+    label: actionLabel,
+    onPress: onAction,
+    color,
+    isUnderlined: true,
+  };
 
   return (
     <View
@@ -32,18 +42,17 @@ export default function NoticeBanner({
       className={`flex-row items-center gap-2.5 rounded-field px-3.5 ${fillClassName} ${className}`}
     >
       <Icon name={icon} size={18} color={color} />
-      <AppText variant="caption" weight="medium" color={color} className="flex-1 py-[11px]">
-        {message}
-      </AppText>
-      {onAction ? (
+      <View className="flex-1">
+        <AppText variant="caption" weight="medium" color={color} className="py-[11px]">
+          {message}
+        </AppText>
+        {onAction && isNarrowWindow ? (
+          <TextLink {...actionProps} className="-mt-4 self-start pr-4" />
+        ) : null}
+      </View>
+      {onAction && !isNarrowWindow ? (
         <View className="max-w-[40%]">
-          <TextLink
-            role="button"
-            label={actionLabel}
-            onPress={onAction}
-            color={color}
-            isUnderlined
-          />
+          <TextLink {...actionProps} />
         </View>
       ) : null}
     </View>

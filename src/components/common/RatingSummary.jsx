@@ -10,7 +10,14 @@ function RatingValue({ user }) {
   const { t } = useTranslation();
   const { formatRating } = useFormatters();
 
-  if (user.ratingCount === 0) return <AppText variant="label">{t("common.newMember")}</AppText>;
+  if (user.ratingCount === 0) {
+    return (
+      <View className="flex-row items-center gap-[3px]">
+        <Icon name="star-outline" size={13} color="foregroundMuted" />
+        <AppText variant="caption">{t("common.newMember")}</AppText>
+      </View>
+    );
+  }
 
   const rating = formatRating(user.ratingAvg);
   return (

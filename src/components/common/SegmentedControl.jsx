@@ -4,9 +4,12 @@ import AppText from "@/components/common/AppText";
 import { useServices } from "@/contexts/ServicesContext";
 
 // Yoga widens a row to all the available space if any of its children can grow.
-const VARIANTS = { full: "grow", compact: "grow-0" };
+const VARIANTS = {
+  full: { segmentClassName: "flex-1", labelClassName: "px-2" },
+  compact: { segmentClassName: "shrink", labelClassName: "px-4" },
+};
 
-/** Fills its container, or with the `compact` variant is only as wide as its labels. */
+/** Equal segments that fill their container. The `compact` variant is as wide as its labels. */
 export default function SegmentedControl({
   options,
   value,
@@ -16,6 +19,7 @@ export default function SegmentedControl({
   className = "",
 }) {
   const { haptics } = useServices();
+  const { segmentClassName, labelClassName } = VARIANTS[variant];
 
   function handleSelect(optionValue) {
     haptics.playSelection();
@@ -36,10 +40,10 @@ export default function SegmentedControl({
             role="tab"
             aria-selected={isSelected}
             onPress={() => handleSelect(option.value)}
-            className={`min-h-11 shrink p-[3px] active:opacity-70 ${VARIANTS[variant]}`}
+            className={`min-h-11 p-[3px] active:opacity-70 ${segmentClassName}`}
           >
             <View
-              className={`grow justify-center rounded-full px-4 py-1 ${isSelected ? "bg-foreground" : "bg-surface-muted"}`}
+              className={`grow justify-center rounded-full py-1 ${labelClassName} ${isSelected ? "bg-foreground" : "bg-surface-muted"}`}
             >
               <AppText
                 variant="control"

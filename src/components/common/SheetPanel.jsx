@@ -77,7 +77,13 @@ export default function SheetPanel({
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} className="px-4 pb-0.5 pt-2.5">
             <View className="mb-3.5 h-1 w-9 self-center rounded-full bg-outline-strong" />
-            <AppText variant="title" role="heading" aria-level={2} className="pr-11">
+            <AppText
+              variant="title"
+              role="heading"
+              aria-level={2}
+              numberOfLines={3}
+              className="pr-11"
+            >
               {title}
             </AppText>
           </View>

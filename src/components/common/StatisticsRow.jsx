@@ -6,7 +6,7 @@ import Icon from "@/components/common/Icon";
 /** @param {{ items: { value: string | number, label: string, icon?: string }[] }} props */
 export default function StatisticsRow({ items, className = "" }) {
   return (
-    <View className={`flex-row gap-2 ${className}`}>
+    <View className={`flex-row gap-0.5 ${className}`}>
       {items.map(({ value, label, icon }) => (
         <View key={label} accessible className="flex-1 items-center gap-0.5">
           <View className="flex-row items-center gap-1">

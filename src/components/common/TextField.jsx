@@ -9,7 +9,7 @@ import Icon from "@/components/common/Icon";
 import { countCharacters } from "@/utils/turkishText";
 
 // Longer text scrolls inside the field, so the caret and the counter stay above the keyboard.
-const MULTILINE_CLASS_NAME = "max-h-48 min-h-[104px] py-3 leading-[21px]";
+const MULTILINE_CLASS_NAME = "my-2.5 max-h-[172px] min-h-[84px] py-0.5 leading-[21px]";
 
 function CharacterCounter({ text, maxLength }) {
   const characterCount = countCharacters(text ?? "");

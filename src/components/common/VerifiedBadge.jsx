@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Text } from "react-native";
 
 import Icon from "@/components/common/Icon";
 
-/** Marks a user whom an operator has checked against the bar roll. */
+/** Marks a user whom an operator has checked against the bar roll. It can be nested in text. */
 export default function VerifiedBadge({ size = 14 }) {
   const { t } = useTranslation();
 
   return (
-    <View accessible role="img" aria-label={t("common.verified")}>
+    <Text accessible role="img" aria-label={t("common.verified")}>
       <Icon name="shield-checkmark" size={size} color="verified" />
-    </View>
+    </Text>
   );
 }

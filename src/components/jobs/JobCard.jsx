@@ -72,9 +72,7 @@ function JobCard({ job, onPress }) {
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <View className="max-w-full flex-row items-center gap-2">
             <InitialsAvatar user={job.owner} size="small" />
-            <View className="shrink">
-              <UserName user={job.owner} variant="label" weight="medium" numberOfLines={1} />
-            </View>
+            <UserName user={job.owner} variant="label" weight="medium" numberOfLines={1} />
             <RatingSummary user={job.owner} />
           </View>
           <AppText variant="caption">{getApplicantCountText(job, t)}</AppText>
