@@ -54,6 +54,6 @@ export function removeElapsedDateRange(filters, todayKey) {
   return lastDay && lastDay < todayKey ? { ...filters, dateRange: null } : filters;
 }
 
-export function hasFiltersBesideCity({ district, type, dateRange, searchText }) {
+export function hasNonCityFilters({ district, type, dateRange, searchText }) {
   return Boolean(district || type || dateRange || searchText.trim());
 }

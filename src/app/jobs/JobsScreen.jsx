@@ -1,10 +1,7 @@
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import JobFilterBar from "@/app/jobs/JobFilterBar";
-import MyJobList from "@/app/jobs/MyJobList";
-import OpenJobList from "@/app/jobs/OpenJobList";
-import OpenJobsEmptyState from "@/app/jobs/OpenJobsEmptyState";
+import MyJobsSegment from "@/app/jobs/MyJobsSegment";
+import OpenJobsSegment from "@/app/jobs/OpenJobsSegment";
 import { useOpenJobSearch } from "@/app/jobs/useOpenJobSearch";
 import NotificationBell from "@/app/notifications/NotificationBell";
 import AppBar from "@/components/common/AppBar";
@@ -12,8 +9,7 @@ import FloatingButton from "@/components/common/FloatingButton";
 import Screen from "@/components/common/Screen";
 import SearchField from "@/components/common/SearchField";
 import SegmentedControl from "@/components/common/SegmentedControl";
-import MyJobsEmptyState from "@/components/jobs/MyJobsEmptyState";
-import RelationFilterBar from "@/components/jobs/RelationFilterBar";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useListMyJobsInfiniteQuery } from "@/store/jobsApi";
 
 const SEGMENTS = ["open", "mine"];
@@ -22,67 +18,42 @@ export default function JobsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { segment = "open", relation, venue, postedJobId } = route.params ?? {};
   // Both lists stay subscribed, so each is current when selected and cached for offline use.
-  const { filters, changeFilters, params, query: openJobsQuery } = useOpenJobSearch(venue);
+  const openJobSearch = useOpenJobSearch(venue);
   const myJobsQuery = useListMyJobsInfiniteQuery({ relation });
+  // In a short window the segments replace the title, which leaves room for a whole card.
+  const hasTitle = !useIsShortWindow();
 
-  const handleOpenJob = useCallback(
-    (jobId) => navigation.navigate("JobDetail", { jobId }),
-    [navigation],
+  const segmentedControl = (
+    <SegmentedControl
+      label={t("jobs.list.title")}
+      options={SEGMENTS.map((value) => ({ value, label: t(`jobs.list.segments.${value}`) }))}
+      value={segment}
+      onChange={(value) => navigation.setParams({ segment: value })}
+    />
   );
-  const filterProps = {
-    filters,
-    venue,
-    onChange: changeFilters,
-    onClearVenue: () => navigation.setParams({ venue: undefined }),
-  };
 
   return (
     <Screen>
-      <AppBar variant="large" title={t("jobs.list.title")} actions={<NotificationBell />}>
-        <SegmentedControl
-          label={t("jobs.list.title")}
-          options={SEGMENTS.map((value) => ({ value, label: t(`jobs.list.segments.${value}`) }))}
-          value={segment}
-          onChange={(value) => navigation.setParams({ segment: value })}
-        />
+      <AppBar
+        variant="large"
+        title={t("jobs.list.title")}
+        titleContent={!hasTitle && segmentedControl}
+        actions={<NotificationBell />}
+      >
+        {hasTitle && segmentedControl}
         {segment === "open" && (
           <SearchField
             placeholder={t("jobs.list.search")}
-            value={filters.searchText}
-            onChange={(searchText) => changeFilters({ searchText })}
+            value={openJobSearch.filters.searchText}
+            onChange={(searchText) => openJobSearch.changeFilters({ searchText })}
           />
         )}
       </AppBar>
 
-      {/* A change of `key` returns a list to its first row. */}
       {segment === "open" ? (
-        <>
-          <JobFilterBar {...filterProps} />
-          <OpenJobList
-            key={JSON.stringify(params)}
-            query={openJobsQuery}
-            emptyState={<OpenJobsEmptyState {...filterProps} />}
-            onOpenJob={handleOpenJob}
-          />
-        </>
+        <OpenJobsSegment search={openJobSearch} venue={venue} />
       ) : (
-        <>
-          <RelationFilterBar
-            relation={relation}
-            onChange={(value) => navigation.setParams({ relation: value })}
-          />
-          <MyJobList
-            key={`${relation}:${postedJobId}`}
-            query={myJobsQuery}
-            emptyState={
-              <MyJobsEmptyState
-                relation={relation}
-                onBrowse={() => navigation.setParams({ segment: "open" })}
-              />
-            }
-            onOpenJob={handleOpenJob}
-          />
-        </>
+        <MyJobsSegment query={myJobsQuery} relation={relation} postedJobId={postedJobId} />
       )}
 
       <FloatingButton

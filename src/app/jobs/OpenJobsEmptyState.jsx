@@ -2,13 +2,13 @@ import { useTranslation } from "react-i18next";
 
 import FollowCityButton from "@/app/memberships/FollowCityButton";
 import EmptyState from "@/components/common/EmptyState";
-import { EMPTY_JOB_FILTERS, hasFiltersBesideCity } from "@/utils/jobFilters";
+import { EMPTY_JOB_FILTERS, hasNonCityFilters } from "@/utils/jobFilters";
 
 export default function OpenJobsEmptyState({ filters, venue, onChange, onClearVenue }) {
   const { t } = useTranslation();
   const noJobsProps = { icon: "briefcase-outline", title: t("jobs.empty.title") };
 
-  if (hasFiltersBesideCity(filters)) {
+  if (hasNonCityFilters(filters)) {
     return (
       <EmptyState
         icon="search-outline"
