@@ -35,7 +35,7 @@ test("posting a repeat job takes 5 taps from the Jobs tab", async ({ createUser,
   await page.getByRole("tab", { name: "My jobs" }).click();
   await page.getByRole("button", { name: job.title }).click();
   await page.getByRole("button", { name: "Post again" }).click();
-  await page.getByRole("button", { name: "Tomorrow", exact: true }).click();
+  await page.getByRole("radio", { name: "Tomorrow" }).click();
   await page.getByRole("button", { name: "Post job" }).click();
 
   await expect(page.getByRole("button", { name: /^Open.*Tomorrow 10:00/ })).toContainText(

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import JobLocationFields from "@/app/jobs/JobLocationFields";
+import { useFieldScroll } from "@/app/jobs/useFieldScroll";
 import { useSaveJob } from "@/app/jobs/useSaveJob";
 import ActionFooter from "@/components/common/ActionFooter";
 import DiscardDialog from "@/components/common/DiscardDialog";
@@ -36,6 +37,7 @@ export default function JobForm({ appBar, initialValues, editedJob }) {
   const { formatMoney } = useFormatters();
   const saveJob = useSaveJob(editedJob?.id);
   const { runMutation, isRunning } = useMutationRunner();
+  const { scrollViewRef, trackFields, scrollToFirstField } = useFieldScroll();
 
   const formik = useFormik({
     initialValues,
@@ -61,9 +63,11 @@ export default function JobForm({ appBar, initialValues, editedJob }) {
 
   async function handleSubmitPress() {
     Keyboard.dismiss();
-    const errors = await formik.validateForm();
-    // An invalid field can be outside the visible part of the form.
-    if (Object.keys(errors).length > 0) showErrorToast(t("jobs.form.errors.summary"));
+    const invalidFieldNames = Object.keys(await formik.validateForm());
+    if (invalidFieldNames.length > 0) {
+      showErrorToast(t("jobs.form.errors.summary"));
+      scrollToFirstField(invalidFieldNames);
+    }
     formik.handleSubmit();
   }
 
@@ -80,7 +84,7 @@ export default function JobForm({ appBar, initialValues, editedJob }) {
   );
 
   return (
-    <FormScreen appBar={appBar} footer={footer}>
+    <FormScreen appBar={appBar} footer={footer} scrollViewRef={scrollViewRef}>
       <NoticeBanner icon="lock-closed" message={t("jobs.form.privacyWarning")} />
       <SelectField
         {...bindField(formik, "type")}
@@ -89,26 +93,36 @@ export default function JobForm({ appBar, initialValues, editedJob }) {
         icon={typeAppearance.icon}
         iconColor={TONES[typeAppearance.tone].color}
       />
-      <TextField
-        {...bindField(formik, "title")}
-        label={t("jobs.form.title")}
-        placeholder={t("jobs.form.titlePlaceholder")}
-        maxLength={JOB_INPUT_LIMITS.title.maxLength}
-      />
-      <SensitiveTextNotice text={formik.values.title} />
-      <JobLocationFields formik={formik} />
-      <SensitiveTextNotice text={formik.values.venueName} />
-      <JobStartFields formik={formik} />
-      <JobTermsFields formik={formik} />
-      <TextField
-        {...bindField(formik, "description")}
-        label={t("jobs.form.description")}
-        placeholder={t("jobs.form.descriptionPlaceholder")}
-        maxLength={JOB_INPUT_LIMITS.description.maxLength}
-        isOptional
-        multiline
-      />
-      <SensitiveTextNotice text={formik.values.description} />
+      <View onLayout={trackFields("title")} className="gap-4">
+        <TextField
+          {...bindField(formik, "title")}
+          label={t("jobs.form.title")}
+          placeholder={t("jobs.form.titlePlaceholder")}
+          maxLength={JOB_INPUT_LIMITS.title.maxLength}
+        />
+        <SensitiveTextNotice text={formik.values.title} />
+      </View>
+      <View onLayout={trackFields("city", "district", "venueName")} className="gap-4">
+        <JobLocationFields formik={formik} />
+        <SensitiveTextNotice text={formik.values.venueName} />
+      </View>
+      <View onLayout={trackFields("date", "time")}>
+        <JobStartFields formik={formik} />
+      </View>
+      <View onLayout={trackFields("duration", "fee")}>
+        <JobTermsFields formik={formik} />
+      </View>
+      <View onLayout={trackFields("description")} className="gap-4">
+        <TextField
+          {...bindField(formik, "description")}
+          label={t("jobs.form.description")}
+          placeholder={t("jobs.form.descriptionPlaceholder")}
+          maxLength={JOB_INPUT_LIMITS.description.maxLength}
+          isOptional
+          multiline
+        />
+        <SensitiveTextNotice text={formik.values.description} />
+      </View>
       <DiscardDialog {...discardGuard.dialogProps} />
     </FormScreen>
   );

@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { throwProblem } from "../../fakeApi/responses";
 import { createId } from "../../fixtures/ids";
 import { buildGivenJob, buildOwnJob } from "../../fixtures/jobs";
-import { fillField, pressButton } from "./jobScreenHelpers";
+import { fillField, pressButton, pressControl } from "./jobScreenHelpers";
 import { renderJobForm } from "./renderJobForm";
 
 describe("editing", () => {
@@ -80,7 +80,7 @@ describe("posting again", () => {
   test("copies the job to the chosen day", async () => {
     const { fakeApi } = await renderRepeatForm();
 
-    await pressButton("Tomorrow");
+    await pressControl("radio", "Tomorrow");
     const body = await postJob(fakeApi);
 
     expect({ ...sourceJob, startAt: "2027-01-12T06:40:00.000Z" }).toMatchObject(body);

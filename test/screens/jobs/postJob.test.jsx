@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import JobFormScreen from "@/app/jobs/JobFormScreen";
 
@@ -6,7 +7,7 @@ import { handlers as jobHandlers } from "../../fakeApi/jobsHandlers";
 import { throwFieldError, throwProblem, throwTimeout } from "../../fakeApi/responses";
 import { pickDateTime, selectOption } from "../../support/fieldActions";
 import { renderScreen } from "../../support/renderScreen";
-import { fillField, findButton, leavePending, pressButton } from "./jobScreenHelpers";
+import { fillField, findButton, leavePending, pressButton, pressControl } from "./jobScreenHelpers";
 import { renderJobForm } from "./renderJobForm";
 
 const TIMEOUT_MESSAGE = /took too long/;
@@ -16,10 +17,15 @@ async function renderFilledForm(options) {
   await fillField("Title", " Witness hearing ");
   await selectOption("District", "Altındağ");
   await fillField("Venue", "Ankara Adliyesi");
-  await pressButton("Tomorrow");
+  await pressControl("radio", "Tomorrow");
   await pickDateTime("Time", "10:00");
   await fillField("Fee", "1.250,50");
   return result;
+}
+
+/** Reports the layout of the field named `label`, since Jest has no layout engine. */
+function setFieldOffset(label, y) {
+  fireEvent(screen.getByLabelText(label), "layout", { nativeEvent: { layout: { y } } });
 }
 
 /** Submits the form once: the server creates the job, and its response is lost. */
@@ -172,6 +178,18 @@ describe("validation", () => {
     }
   });
 
+  test("scrolls to the first invalid field", async () => {
+    await renderFilledForm();
+    await fillField("Fee", "");
+    await fillField("Description (optional)", "a".repeat(1001));
+    setFieldOffset("Fee", 616);
+    setFieldOffset("Description (optional)", 716);
+
+    await pressButton("Post job");
+
+    await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 600 }));
+  });
+
   test("blocks a start that has passed while the form was open", async () => {
     const { fakeApi, services } = await renderFilledForm();
     services.clock.setTime(new Date("2027-01-12T10:01:00+03:00"));
@@ -198,6 +216,14 @@ test("leaving the fee field shows how the amount was read", async () => {
   await user.paste(screen.getByLabelText("Fee"), "2.500 TL");
 
   expect(screen.getByLabelText("Fee")).toHaveDisplayValue("2,500");
+});
+
+test("a suggested day stays on screen as the selected one", async () => {
+  await renderJobForm();
+
+  await pressControl("radio", "Tomorrow");
+
+  expect(screen.getByRole("radio", { name: "Tomorrow" })).toBeChecked();
 });
 
 test("the form warns against client details", async () => {
