@@ -4,13 +4,11 @@ import ApplicantCard from "@/app/jobs/ApplicantCard";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import PillButton from "@/components/common/PillButton";
 import SectionHeader from "@/components/common/SectionHeader";
-import SkeletonList from "@/components/common/SkeletonList";
+import ApplicantListSkeleton from "@/components/jobs/ApplicantListSkeleton";
 import { useFormatters } from "@/hooks/useFormatters";
 import { usePagedItems } from "@/hooks/usePagedItems";
 import { useListPendingApplicationsInfiniteQuery } from "@/store/jobsApi";
 import { getErrorMessage } from "@/utils/errorMessages";
-
-const MAX_SKELETON_COUNT = 3;
 
 function ApplicantList({ job }) {
   const { t } = useTranslation();
@@ -19,7 +17,7 @@ function ApplicantList({ job }) {
   const hasFailed = applications ? query.isFetchNextPageError : query.isError;
 
   if (!applications && !hasFailed) {
-    return <SkeletonList count={Math.min(job.applicantCount, MAX_SKELETON_COUNT)} />;
+    return <ApplicantListSkeleton applicantCount={job.applicantCount} />;
   }
   return (
     <>
@@ -62,7 +60,6 @@ export default function ApplicantSection({ job }) {
         caption={`${formatDateTime(job.startAt)} · ${job.venueName}`}
       />
       <ApplicantList job={job} />
-      <SectionHeader title={t("jobs.detail.details")} className="mt-1" />
     </>
   );
 }

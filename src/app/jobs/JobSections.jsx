@@ -7,6 +7,7 @@ import ApplicantSection from "@/app/jobs/ApplicantSection";
 import JobVenueRow from "@/app/jobs/JobVenueRow";
 import Card from "@/components/common/Card";
 import ListRow from "@/components/common/ListRow";
+import SectionHeader from "@/components/common/SectionHeader";
 import JobDescriptionCard from "@/components/jobs/JobDescriptionCard";
 import JobOwnerCard from "@/components/jobs/JobOwnerCard";
 import JobStatusNotice from "@/components/jobs/JobStatusNotice";
@@ -65,6 +66,7 @@ function OpenJobProgress({ job }) {
 
 /** The post itself, for any user who is not a party to an active assignment. */
 function PostedJobSections({ job }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = job.role === "owner";
   const isOwnOpenJob = isOwner && job.status === "open";
@@ -73,7 +75,12 @@ function PostedJobSections({ job }) {
     <>
       {job.assignment && <AssignmentSections job={job} />}
       {isOwnOpenJob && !job.isExpired && <OpenJobProgress job={job} />}
-      {isOwnOpenJob && job.applicantCount > 0 && <ApplicantSection job={job} />}
+      {isOwnOpenJob && job.applicantCount > 0 && (
+        <>
+          <ApplicantSection job={job} />
+          <SectionHeader title={t("jobs.detail.details")} className="mt-1" />
+        </>
+      )}
       {job.myApplication && job.status !== "cancelled" && <MyApplicationCard job={job} />}
       <Card variant="list">
         <JobTimeRow job={job} />

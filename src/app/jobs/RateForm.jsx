@@ -15,6 +15,7 @@ import StarField from "@/components/jobs/StarField";
 import { REVIEW_INPUT_LIMITS } from "@/generated/fieldLimits";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useMutationRunner } from "@/hooks/useMutationRunner";
 import { useRateJobMutation, useUpdateReviewMutation } from "@/store/jobsApi";
 import { getCounterpart } from "@/utils/assignments";
@@ -32,6 +33,7 @@ export default function RateForm({ appBar, job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatCalendarDate, formatUserName } = useFormatters();
+  const isShortWindow = useIsShortWindow();
   const [rateJob] = useRateJobMutation();
   const [updateReview] = useUpdateReviewMutation();
   const { runMutation, isRunning } = useMutationRunner();
@@ -71,13 +73,13 @@ export default function RateForm({ appBar, job }) {
 
   return (
     <FormScreen appBar={appBar} footer={footer}>
-      <View className="items-center gap-3 pt-6">
-        <InitialsAvatar user={counterpart} size="xlarge" />
+      <View className={`items-center gap-3 ${isShortWindow ? "pt-0" : "pt-6"}`}>
+        <InitialsAvatar user={counterpart} size={isShortWindow ? "medium" : "xlarge"} />
         <AppText variant="title" role="heading" aria-level={2} className="text-center">
           {t("jobs.rate.question", { name: formatUserName(counterpart) })}
         </AppText>
         <AppText variant="caption" className="text-center">
-          {`${job.title} · ${formatCalendarDate(job.startAt)}`}
+          {`${job.title}\n${formatCalendarDate(job.startAt)}`}
         </AppText>
       </View>
       <StarField {...bindField(formik, "stars")} />

@@ -2,8 +2,30 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import AppText from "@/components/common/AppText";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 
 const STEP_STATUSES = ["open", "assigned", "done_claimed", "completed"];
+
+function StepNames({ currentIndex }) {
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-row gap-1">
+      {STEP_STATUSES.map((status, index) => (
+        <AppText
+          key={status}
+          variant="badge"
+          weight={index === currentIndex ? "semibold" : "regular"}
+          color={index === currentIndex ? "foreground" : "foregroundMuted"}
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {t(`jobs.detail.steps.${status}`)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
 
 /** The progress of a job that has not been cancelled, as a row of a list Card. */
 export default function JobStatusSteps({ status }) {
@@ -14,25 +36,23 @@ export default function JobStatusSteps({ status }) {
     stepCount: STEP_STATUSES.length,
     name: t(`jobs.detail.steps.${status}`),
   });
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
-    <View accessible role="img" aria-label={label} className="flex-row gap-1 py-3.5">
-      {STEP_STATUSES.map((stepStatus, index) => (
-        <View key={stepStatus} className="flex-1 gap-1.5">
+    <View accessible role="img" aria-label={label} className="gap-1.5 py-3.5">
+      <View className="flex-row gap-1">
+        {STEP_STATUSES.map((stepStatus, index) => (
           <View
-            className={`h-1 rounded-full ${index <= currentIndex ? "bg-success" : "bg-outline"}`}
+            key={stepStatus}
+            className={`h-1 flex-1 rounded-full ${index <= currentIndex ? "bg-success" : "bg-outline"}`}
           />
-          <AppText
-            variant="badge"
-            weight={index === currentIndex ? "semibold" : "regular"}
-            color={index === currentIndex ? "foreground" : "foregroundMuted"}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {t(`jobs.detail.steps.${stepStatus}`)}
-          </AppText>
-        </View>
-      ))}
+        ))}
+      </View>
+      {isNarrowWindow ? (
+        <AppText variant="badge">{label}</AppText>
+      ) : (
+        <StepNames currentIndex={currentIndex} />
+      )}
     </View>
   );
 }

@@ -26,7 +26,15 @@ describe("applying", () => {
     expect(screen.getByText("Available all morning.")).toBeOnTheScreen();
   });
 
-  test("needs no message, and replaces Apply with Withdraw", async () => {
+  test("needs no message", async () => {
+    await openApplySheet();
+
+    await pressButton("Send application");
+
+    expect(await screen.findByText("Application sent")).toBeOnTheScreen();
+  });
+
+  test("replaces Apply with Withdraw", async () => {
     await openApplySheet();
 
     await pressButton("Send application");
@@ -105,7 +113,7 @@ describe("a schedule hint", () => {
 });
 
 describe("an applicant", () => {
-  test("can withdraw after a confirmation, and is offered Apply again", async () => {
+  test("can withdraw after a confirmation", async () => {
     await renderJobDetail(buildAppliedJob());
 
     await pressButton("Withdraw");
@@ -113,6 +121,13 @@ describe("an applicant", () => {
     await pressButton("Withdraw");
 
     expect(await screen.findByText("Withdrawn")).toBeOnTheScreen();
+  });
+
+  test("who has withdrawn is offered Apply again", async () => {
+    await renderJobDetail(
+      buildAppliedJob({ role: "other", myApplication: { status: "withdrawn" } }),
+    );
+
     expect(queryButton("Apply")).toBeOnTheScreen();
   });
 

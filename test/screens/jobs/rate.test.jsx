@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import RateScreen from "@/app/jobs/RateScreen";
 
@@ -52,6 +53,20 @@ describe("a new rating", () => {
     expect(await screen.findByText("Choose from 1 to 5 stars.")).toBeOnTheScreen();
     expect(fakeApi.getRequests(RATE_ROUTE)).toHaveLength(0);
   });
+
+  if (Platform.OS === "ios") {
+    test("announces missing stars to VoiceOver", async () => {
+      await openRateScreen();
+
+      await pressButton("Send rating");
+      await screen.findByText("Choose from 1 to 5 stars.");
+
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+        "Choose from 1 to 5 stars.",
+        { queue: true },
+      );
+    });
+  }
 
   test("refuses a comment over 500 characters", async () => {
     await openRateScreen();
