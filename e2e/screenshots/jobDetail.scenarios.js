@@ -98,25 +98,26 @@ defineScenario("job-detail-owner", {
       await createUser({ fullName: buildLongText(80) }),
     ];
     await exchangeReviews(applicants[1], applicants[0]);
+    await server.dependencies.pool.query("UPDATE users SET verified_at = now()");
     const venue = await createVenue(server);
     await startPresence(applicants[0], venue);
     const job = await postJob(user, { ...JOB_SAMPLES.hearing, venueId: venue.id });
+    await createAssignedJob({
+      owner: applicants[2],
+      assignee: applicants[1],
+      startAt: job.startAt,
+    });
+    const messages = [APPLICATION_MESSAGE, "Available all morning.", buildLongText(300)];
+    for (const [index, applicant] of applicants.entries()) {
+      await applicant.post(`/jobs/${job.id}/apply`, { message: messages[index] });
+    }
     return { user, applicants, job, advanceTimeTo, path: `jobs/${job.id}` };
   },
-  getContent: (page) => page.getByText("No applicants yet"),
+  navigate: (page) => expect(page.getByRole("heading", { name: "3 applicants" })).toBeVisible(),
+  requestPath: /^\/jobs\/[^/]+\/applications$/,
+  hasOfflineState: false,
+  getContent: (page) => page.getByText(APPLICATION_MESSAGE),
   states: {
-    applicants: async (page, { applicants, job }) => {
-      const messages = [APPLICATION_MESSAGE, "Available all morning.", buildLongText(300)];
-      await createAssignedJob({
-        owner: applicants[2],
-        assignee: applicants[1],
-        startAt: job.startAt,
-      });
-      for (const [index, applicant] of applicants.entries()) {
-        await applicant.post(`/jobs/${job.id}/apply`, { message: messages[index] });
-      }
-      await expect(page.getByRole("button", { name: /^Assign / })).toHaveCount(3);
-    },
     "long-text": (page) =>
       page
         .getByRole("button", { name: /^Assign / })
@@ -139,10 +140,17 @@ defineScenario("job-detail-owner", {
       await getButton(page, "Confirm done").click();
       await expect(getButton(page, "Rate")).toBeVisible();
     },
-    expired: async (page, { user, advanceTimeTo }) => {
-      const job = await postJob(user, JOB_SAMPLES.fileReview);
-      await advanceTimeTo(job.expiresAt);
-      await openDeepLink(page, `jobs/${job.id}`);
+    empty: async (page, data) => {
+      data.unassignedJob = await postJob(data.user, {
+        ...JOB_SAMPLES.fileReview,
+        startAt: "2027-01-11T09:45:00+03:00",
+      });
+      await openDeepLink(page, `jobs/${data.unassignedJob.id}`);
+      await expect(page.getByText("No applicants yet")).toBeVisible();
+    },
+    expired: async (page, { unassignedJob, advanceTimeTo }) => {
+      await advanceTimeTo(unassignedJob.expiresAt);
+      await foregroundApp(page);
       await expect(getButton(page, "Change date")).toBeVisible();
     },
     edit: async (page) => {

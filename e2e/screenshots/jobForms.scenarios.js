@@ -1,8 +1,9 @@
 import { getButton, pickDateTime } from "../support/controls.js";
-import { goOffline } from "../support/device.js";
+import { goOffline, openDeepLink } from "../support/device.js";
 import { expect } from "../support/fixtures.js";
 import { fillJobForm } from "../support/jobForm.js";
 import { createCompletedJob } from "../support/jobs.js";
+import { JOB_SAMPLES } from "../support/jobSamples.js";
 import { defineScenario } from "../support/scenarios.js";
 import { buildLongText } from "../support/text.js";
 
@@ -39,11 +40,22 @@ defineScenario("job-form", {
   },
 });
 
+defineScenario("job-form-cities-error", {
+  setUp: async ({ createUser }) => ({
+    user: await createUser(),
+    appOptions: {
+      beforeLaunch: (page) => page.route("**/provinces", (route) => route.fulfill({ status: 500 })),
+    },
+  }),
+  navigate: (page) => getButton(page, "Post job").click(),
+  getContent: (page) => page.getByText("The list of cities could not be loaded."),
+});
+
 defineScenario("job-rate", {
   setUp: async ({ createUser }) => {
     const user = await createUser();
     const job = await createCompletedJob({ owner: user, assignee: await createUser() });
-    return { user, path: `jobs/${job.id}` };
+    return { user, createUser, path: `jobs/${job.id}` };
   },
   navigate: (page) => getButton(page, "Rate").click(),
   getContent: (page) => page.getByText("Tap a star"),
@@ -67,6 +79,14 @@ defineScenario("job-rate", {
     editing: async (page) => {
       await getButton(page, "Edit rating").click();
       await expect(getButton(page, "Save rating")).toBeVisible();
+    },
+    "long-text": async (page, { user, createUser }) => {
+      const assignee = await createUser({ fullName: buildLongText(80) });
+      const job = await createCompletedJob({ owner: user, assignee, ...JOB_SAMPLES.longText });
+      await getButton(page, "Close").click();
+      await openDeepLink(page, `jobs/${job.id}`);
+      await getButton(page, "Rate").click();
+      await page.getByRole("textbox", { name: "Comment" }).fill(buildLongText(500));
     },
   },
 });
