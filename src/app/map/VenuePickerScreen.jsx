@@ -19,7 +19,9 @@ import { ZOOM_LEVELS } from "@/styles/mapAppearance";
 export default function VenuePickerScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const hasMap = Boolean(useServices().MapView);
-  const mapCamera = useMapCamera(useDefaultCamera(params));
+  // Without a map, the list's distances are from the city's centre.
+  const defaultCamera = useDefaultCamera(hasMap ? params : { city: params.city });
+  const mapCamera = useMapCamera(defaultCamera);
   const { viewport, moveCamera } = mapCamera;
   const [searchText, setSearchText] = useState("");
   const [{ venue, point }, setSelection] = useState(
