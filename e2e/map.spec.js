@@ -1,4 +1,3 @@
-import { openTab } from "./support/device.js";
 import { expect, test } from "./support/fixtures.js";
 import { postJob } from "./support/jobs.js";
 import { buildLocationOptions, createVenue, getPin, startPresence } from "./support/venues.js";
@@ -49,7 +48,7 @@ test("check 9: visibility 2 km from the courthouse is refused with the distance"
   expect(await user.get("/presence")).toEqual({});
 });
 
-test("a presence at the nearest venue is visible to others and marked on the tab bar", async ({
+test("a presence at the nearest venue is visible to others", async ({
   createUser,
   openApp,
   server,
@@ -59,13 +58,20 @@ test("a presence at the nearest venue is visible to others and marked on the tab
   const page = await openApp(user, { path: "map" });
 
   await turnOnPresence(page);
-  await expect(getPresenceSwitch(page)).toBeChecked();
-  await openTab(page, "Jobs");
 
-  await expect(page.getByRole("tab", { name: "Map, you are visible" })).toBeVisible();
+  await expect(getPresenceSwitch(page)).toBeChecked();
   expect(await viewer.get(`/venues/${venue.id}/presence`)).toMatchObject({
     items: [{ userId: user.id }],
   });
+});
+
+test("an active presence is marked on the tab bar", async ({ createUser, openApp, server }) => {
+  const user = await createUser();
+  await startPresence(user, await createVenue(server));
+
+  const page = await openApp(user);
+
+  await expect(page.getByRole("tab", { name: "Map, you are visible" })).toBeVisible();
 });
 
 test("the switch turns off when the presence expires", async ({

@@ -1,12 +1,12 @@
+import { getButton } from "../support/controls.js";
 import { expect } from "../support/fixtures.js";
 import { createCompletedJob, postJob } from "../support/jobs.js";
 import { defineScenario } from "../support/scenarios.js";
 import { buildLocationOptions, createVenue, getPin, startPresence } from "../support/venues.js";
 
-const LONG_NAME =
+const LONG_VENUE_NAME =
   "T.C. Çankaya Kaymakamlığı İlçe Emniyet Müdürlüğü Şehit Erkan Ataman Polis Merkezi Amirliği";
-
-const getButton = (page, name) => page.getByRole("button", { name });
+const LONG_USER_NAME = "Ayşe Gülsüm Şehnaz Karaosmanoğlu Büyükçekmeceli";
 
 async function setUpVenues({ createUser, server }) {
   const courthouse = await createVenue(server);
@@ -22,14 +22,14 @@ async function setUpVenues({ createUser, server }) {
     lat: 39.9255,
     lng: 32.847,
   });
-  await createVenue(server, { kind: "police", name: LONG_NAME, lat: 39.9355, lng: 32.8445 });
+  await createVenue(server, { kind: "police", name: LONG_VENUE_NAME, lat: 39.9355, lng: 32.8445 });
 
   const user = await createUser();
   for (const [index, venue] of [courthouse, courthouse, courthouse, bar].entries()) {
-    const colleague = await createUser();
-    const job = await createCompletedJob({ owner: user, assignee: colleague });
+    const presentUser = await createUser(index === 2 ? { fullName: LONG_USER_NAME } : {});
+    const job = await createCompletedJob({ owner: user, assignee: presentUser });
     if (index !== 1) await user.post(`/jobs/${job.id}/rate`, { stars: 5 - (index % 3) / 2 });
-    await startPresence(colleague, venue, { durationHours: 6 - index });
+    await startPresence(presentUser, venue, { durationHours: 6 - index });
   }
   return { user, job: await postJob(user, { venueId: courthouse.id }) };
 }
@@ -84,6 +84,16 @@ defineScenario("map-location-denied", {
   getContent: (page) => getPin(page, "Ankara Adliyesi"),
 });
 
+defineScenario("map-empty", {
+  setUp: async ({ createUser }) => ({
+    user: await createUser(),
+    path: "map",
+    appOptions: buildLocationOptions({ position: null }),
+  }),
+  navigate: (page) => page.getByText("Your position could not be found").waitFor(),
+  getContent: (page) => page.getByText("No venues yet"),
+});
+
 defineScenario("job-venue", {
   setUp: async (fixtures) => {
     const { user, job } = await setUpVenues(fixtures);
@@ -115,6 +125,11 @@ defineScenario("job-venue", {
         .last()
         .click({ position: { x: 90, y: 90 } });
       await expect(getButton(page, "Use this point")).toBeVisible();
+    },
+    "city-mismatch": async (page) => {
+      await getButton(page, "Use this point").click();
+      await page.getByRole("combobox", { name: "City" }).selectOption({ label: "Kahramanmaraş" });
+      await expect(page.getByText("The venue’s nearest province centre is Ankara")).toBeVisible();
     },
   },
 });

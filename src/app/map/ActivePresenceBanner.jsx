@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { useEndPresence } from "@/app/map/usePresenceActions";
+import { useEndPresence } from "@/app/map/useEndPresence";
 import AppText from "@/components/common/AppText";
 import Icon from "@/components/common/Icon";
 import TextLink from "@/components/common/TextLink";

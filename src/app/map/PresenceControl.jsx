@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import PresenceSheet from "@/app/map/PresenceSheet";
-import { useEndPresence } from "@/app/map/usePresenceActions";
+import { useEndPresence } from "@/app/map/useEndPresence";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import SwitchRow from "@/components/common/SwitchRow";
 import { useActivePresence } from "@/hooks/useActivePresence";

@@ -2,7 +2,7 @@ import { addHours } from "date-fns/addHours";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useStartPresence } from "@/app/map/usePresenceActions";
+import { useStartPresence } from "@/app/map/useStartPresence";
 import AppText from "@/components/common/AppText";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import PillButton from "@/components/common/PillButton";

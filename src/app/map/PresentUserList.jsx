@@ -1,45 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
 import { getVenueValues } from "@/app/map/jobVenueValues";
 import { useLiveRefresh } from "@/app/map/useLiveRefresh";
+import { useMapContact } from "@/app/map/useMapContact";
 import PillButton from "@/components/common/PillButton";
 import PanelList from "@/components/map/PanelList";
 import PanelMessage from "@/components/map/PanelMessage";
 import PresentUserRow from "@/components/map/PresentUserRow";
 import { useNow } from "@/contexts/CurrentTimeContext";
-import { useIsOffline } from "@/contexts/OfflineContext";
-import { useEntitlementGate } from "@/hooks/useEntitlementGate";
 import { useEntitlements } from "@/hooks/useEntitlements";
-import { useOpenThread } from "@/hooks/useOpenThread";
 import { usePagedItems } from "@/hooks/usePagedItems";
 import { refetchVenues, useListVenuePresencesInfiniteQuery } from "@/store/mapApi";
 import { selectUserId } from "@/store/sessionSlice";
-
-/** `contactUser(userId)` opens the map thread, through Paywall without `mapContact`. */
-function useMapContact() {
-  const dispatch = useDispatch();
-  const isOffline = useIsOffline();
-  const runWithEntitlement = useEntitlementGate();
-  const { openThread } = useOpenThread();
-  const [pendingUserId, setPendingUserId] = useState(null);
-
-  const contactUser = useCallback(
-    (userId) =>
-      runWithEntitlement("mapContact", async () => {
-        setPendingUserId(userId);
-        const isOpened = await openThread({ userId });
-        setPendingUserId(null);
-        // The user may have left since the last refresh.
-        if (!isOpened && !isOffline) dispatch(refetchVenues());
-      }),
-    [dispatch, isOffline, openThread, runWithEntitlement],
-  );
-
-  return { contactUser, pendingUserId };
-}
 
 /** The users present at `venueId`, below `header`. `venue` is undefined until it has loaded. */
 export default function PresentUserList({ venueId, venue, header }) {
@@ -47,7 +22,7 @@ export default function PresentUserList({ venueId, venue, header }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const now = useNow();
-  const ownUserId = useSelector(selectUserId);
+  const currentUserId = useSelector(selectUserId);
   const { mapContact } = useEntitlements();
   const query = useListVenuePresencesInfiniteQuery(venueId);
   const { contactUser, pendingUserId } = useMapContact();
@@ -76,7 +51,7 @@ export default function PresentUserList({ venueId, venue, header }) {
       renderItem={({ item: presence }) => (
         <PresentUserRow
           presence={presence}
-          isOwn={presence.userId === ownUserId}
+          isOwn={presence.userId === currentUserId}
           isLocked={!mapContact}
           isContacting={presence.userId === pendingUserId}
           onContact={contactUser}

@@ -16,7 +16,7 @@ export function useVenueSelection(onSelect) {
   const query = useGetVenueQuery(venueId ?? skipToken);
   // The pressed pin or row stands in for the venue's detail until that has loaded.
   const [pressedVenue, setPressedVenue] = useState();
-  const venue = [query.currentData, pressedVenue].find((known) => venueId && known?.id === venueId);
+  const venue = query.currentData ?? (pressedVenue?.id === venueId ? pressedVenue : undefined);
   const isLoaded = Boolean(venue);
 
   const selectVenue = useCallback(

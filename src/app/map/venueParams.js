@@ -1,7 +1,7 @@
 import { ZOOM_LEVELS } from "@/styles/mapAppearance";
 import { offsetPoint } from "@/utils/geography";
 
-// Requests place the user no more precisely than 0.01°, about 1 km.
+// Requests reveal the user's position to at most 0.01°, about 1 km.
 const COORDINATE_DECIMAL_COUNT = 2;
 const MIN_GRID_STEP_DEGREES = 0.01;
 const VIEWPORT_VENUE_LIMIT = 150;

@@ -9,6 +9,8 @@ import { GAP } from "@/styles/spacing";
 
 const COLLAPSED_SHEET_HEIGHT = 84;
 const HALF_SHEET_RATIO = 0.48;
+// Fits the header, the presence switch and a PanelMessage with its button.
+const MIN_HALF_SHEET_HEIGHT = 276;
 
 const styles = StyleSheet.create({ passThrough: { pointerEvents: "box-none" } });
 
@@ -21,9 +23,10 @@ export default function MapLayout({ renderMap, controls, mapButton, ...sheetProp
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const [sheetArea, setSheetArea] = useState(null);
   const { y: top, height } = sheetArea ?? { y: 0, height: windowHeight };
+  const halfHeight = Math.max((top + height) * HALF_SHEET_RATIO, MIN_HALF_SHEET_HEIGHT);
   const heights = {
     collapsed: COLLAPSED_SHEET_HEIGHT * Math.max(fontScale, 1),
-    half: Math.min((top + height) * HALF_SHEET_RATIO, height),
+    half: Math.min(halfHeight, height),
     full: height,
   };
   const bottom = Math.min(heights[sheetProps.size], heights.half);

@@ -17,8 +17,8 @@ const FLING_DURATION_SECONDS = 0.2;
 const DRAG_THRESHOLD = 8;
 
 function findNearestSize(heights, height) {
-  const getGap = (size) => Math.abs(heights[size] - height);
-  return Object.keys(heights).sort((first, second) => getGap(first) - getGap(second))[0];
+  const getDistance = (size) => Math.abs(heights[size] - height);
+  return Object.keys(heights).sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
 
 /**

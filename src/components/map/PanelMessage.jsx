@@ -9,7 +9,7 @@ export default function PanelMessage({ icon, title, message, children }) {
   const isShortWindow = useIsShortWindow();
 
   return (
-    <View className="items-center gap-2 px-4 py-4">
+    <View className={`items-center gap-2 px-4 ${isShortWindow ? "py-2.5" : "py-4"}`}>
       {isShortWindow ? null : <IconTile icon={icon} />}
       <View className="max-w-full">
         <AppText variant="heading" className="text-center">

@@ -9,6 +9,9 @@ import TextLink from "@/components/common/TextLink";
 import { useFormatters } from "@/hooks/useFormatters";
 import { getDistanceMeters } from "@/utils/geography";
 
+// A longer name is set smaller instead of truncated: official names differ only at their end.
+const MAX_TITLE_LENGTH = 40;
+
 function VenueFacts({ venue, position, onOpenJobs }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
@@ -44,7 +47,11 @@ export default function VenueHeader({ venue, position, onOpenJobs, onClose }) {
     <View className="px-4 pb-3">
       <View className="flex-row items-center justify-between gap-2">
         {venue ? (
-          <AppText variant="title" role="heading" numberOfLines={2} className="flex-1">
+          <AppText
+            variant={venue.name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+            role="heading"
+            className="flex-1"
+          >
             {venue.name}
           </AppText>
         ) : (

@@ -1,9 +1,11 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import MapScreen from "@/app/map/MapScreen";
 import { ZOOM_LEVELS } from "@/styles/mapAppearance";
 
 import { throwProblem } from "../../fakeApi/responses";
 import { buildPresence, buildVenue } from "../../fixtures/venues";
+import { renderScreen } from "../../support/renderScreen";
 import { findPin, findVenueRow, getMapCamera, panMap, renderMapScreen } from "./mapScreenActions";
 
 const courthouse = buildVenue();
@@ -51,6 +53,12 @@ describe("the venue list", () => {
     await renderMapScreen();
 
     expect(await screen.findByText("No venues yet")).toBeOnTheScreen();
+  });
+
+  test("is shown in a build without a map", async () => {
+    await renderScreen(MapScreen, { state, services: { MapView: null } });
+
+    expect(await findVenueRow(courthouse)).toBeOnTheScreen();
   });
 
   test("credits OpenStreetMap", async () => {
@@ -104,7 +112,7 @@ describe("the map", () => {
     expect(getMapCamera().center).toEqual({ lat: 39.9301, lng: 32.8549 });
   });
 
-  test("moves to a user who returns to the tab from another place", async () => {
+  test("moves to a user who returns to the tab at another position", async () => {
     const { navigationRef, services } = await renderMapScreen({ state });
     const position = { lat: 41.068, lng: 28.98 };
     await act(async () => navigationRef.navigate("Settings"));
@@ -138,7 +146,7 @@ describe("the map", () => {
   test("shows the present users after zooming in", async () => {
     await renderMapScreen({ state });
 
-    await panMap({ center: courthouse, zoom: ZOOM_LEVELS.venue });
+    panMap({ center: courthouse, zoom: ZOOM_LEVELS.venue });
 
     expect(await findPin({ name: "Av. Deniz Şahin at Ankara Adliyesi" })).toBeOnTheScreen();
   });

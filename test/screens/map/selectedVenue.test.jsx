@@ -44,6 +44,14 @@ describe("a selected venue", () => {
     expect(await findPin({ name: "Av. Deniz Şahin at Ankara Adliyesi" })).toBeOnTheScreen();
   });
 
+  test("does not truncate a long name", async () => {
+    const name = "T.C. Çankaya Kaymakamlığı Şehit Erkan Ataman Polis Merkezi Amirliği";
+
+    await renderSelectedVenue({ venues: [{ ...venue, name }] });
+
+    expect(await screen.findByRole("heading", { name })).not.toHaveProp("numberOfLines");
+  });
+
   test("lists each present user with a rating and an end time", async () => {
     await renderSelectedVenue();
 

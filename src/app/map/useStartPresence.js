@@ -1,9 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/contexts/ServicesContext";
 import { useMutationRunner } from "@/hooks/useMutationRunner";
-import { useEndPresenceMutation, useStartPresenceMutation } from "@/store/mapApi";
+import { useStartPresenceMutation } from "@/store/mapApi";
 
 const REFUSAL_CODES = ["position_unavailable", "position_approximate", "too_far_from_venue"];
 // Without the "precise location" permission, both systems report a radius of over a kilometre.
@@ -38,14 +37,4 @@ export function useStartPresence({ onSuccess }) {
   }
 
   return { startPresence, isStarting: isRunning, refusal };
-}
-
-export function useEndPresence() {
-  const { t } = useTranslation();
-  const [deletePresence] = useEndPresenceMutation();
-  const { runMutation, isRunning } = useMutationRunner();
-  const endPresence = () =>
-    runMutation(deletePresence, { successMessage: t("map.presence.ended") });
-
-  return { endPresence, isEnding: isRunning };
 }
