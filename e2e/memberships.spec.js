@@ -37,7 +37,7 @@ test("check 7: a follower of İzmir gets one push, and only with City alerts", a
 
   await test.step("without the membership", async () => {
     await openProfileRow(page, "Followed cities");
-    await page.getByRole("searchbox", { name: "Search provinces" }).fill("izmir");
+    await page.getByRole("searchbox", { name: "Search cities" }).fill("izmir");
     await page.getByRole("checkbox", { name: "İzmir" }).click();
     await getButton(page, "Save").click();
     await expect(page.getByText("İzmir · alerts off")).toBeVisible();

@@ -1,6 +1,6 @@
 import { buildFakeReceipt } from "../../server/dev/fakeReceiptValidators.js";
 import { getButton } from "../support/controls.js";
-import { foregroundApp } from "../support/device.js";
+import { foregroundApp, goOffline } from "../support/device.js";
 import { expect } from "../support/fixtures.js";
 import { postJob } from "../support/jobs.js";
 import { JOB_SAMPLES } from "../support/jobSamples.js";
@@ -60,6 +60,10 @@ defineScenario("paywall", {
       await getButton(page, "See prices: City alerts").click();
       await expect(page.getByText("The store is unavailable")).toBeVisible();
     },
+    "offline-without-prices": async (page) => {
+      await goOffline(page);
+      await expect(page.getByText("Prices appear here")).toBeVisible();
+    },
   },
 });
 
@@ -90,10 +94,10 @@ defineScenario("followed-cities", {
     },
     "no-match": async (page) => {
       await page.getByRole("searchbox").fill("Gebze");
-      await expect(page.getByText("No province found")).toBeVisible();
+      await expect(page.getByText("No city found")).toBeVisible();
     },
     "alerts-on": async (page, { user }) => {
-      await getButton(page, "Show all provinces").click();
+      await getButton(page, "Show all cities").click();
       await getButton(page, "Settings").click();
       await buyProduct(user, "city_alerts_6m");
       await foregroundApp(page);
@@ -103,13 +107,13 @@ defineScenario("followed-cities", {
 });
 
 defineScenario("city-feed", {
-  setUp: async ({ createUser }) => {
+  setUp: async ({ createUser, advanceTimeTo }) => {
     const [owner, user] = [await createUser(), await createUser()];
-    await buyProduct(user, "city_alerts_6m");
+    await buyProduct(user, "city_alerts_3m");
     await user.put("/me/city-follows", { cities: [{ city: "Ankara" }], alertsEnabled: true });
     await postJob(owner, JOB_SAMPLES.fileReview);
     await postJob(owner, JOB_SAMPLES.hearing);
-    return { user, path: "city-feed" };
+    return { user, path: "city-feed", advanceTimeTo };
   },
   requestPath: /^\/me\/city-feed$/,
   getContent: (page) => page.getByRole("button", { name: JOB_SAMPLES.fileReview.title }),
@@ -118,6 +122,10 @@ defineScenario("city-feed", {
       await user.put("/me/city-follows", { cities: [], alertsEnabled: true });
       await foregroundApp(page);
       await expect(page.getByText("Nothing new yet")).toBeVisible();
+    },
+    locked: async (page, { advanceTimeTo }) => {
+      await advanceTimeTo("2027-03-04T09:00:00+03:00");
+      await expect(page.getByText("Part of City alerts")).toBeVisible();
     },
   },
 });

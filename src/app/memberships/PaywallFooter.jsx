@@ -3,24 +3,25 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import ActionFooter from "@/components/common/ActionFooter";
+import AppText from "@/components/common/AppText";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import PillButton from "@/components/common/PillButton";
-import PaywallFootnote from "@/components/memberships/PaywallFootnote";
 import { useFormatters } from "@/hooks/useFormatters";
 import { formatPrice } from "@/utils/prices";
 
 /** `paywall` is the result of `usePaywall`. */
-export default function PaywallFooter({ paywall }) {
+export default function PaywallFooter({ paywall, links }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { product, productsQuery, notice, isActive } = paywall;
-  const { isBusy, isPurchasing, isRestoring, purchase, restore } = paywall;
+  const { isPurchasing, isRestoring, purchase, restore } = paywall;
   const isPriceUnavailable = !isActive && !product && !productsQuery.isFetching;
 
   function renderAction() {
-    if (isActive)
+    if (isActive) {
       return <PillButton label={t("memberships.paywall.continue")} onPress={navigation.goBack} />;
+    }
     if (notice?.isAwaitingResult) {
       return (
         <PillButton
@@ -47,14 +48,16 @@ export default function PaywallFooter({ paywall }) {
   }
 
   const footnote = (
-    <PaywallFootnote
-      termMonths={product?.termMonths}
-      isRestoring={isRestoring}
-      isBusy={isBusy}
-      onRestore={restore}
-      onOpenDocument={(name) => navigation.navigate("LegalDocument", { document: name })}
-    />
+    <>
+      {product ? (
+        <AppText variant="caption" className="text-center">
+          {t("memberships.paywall.renewal", { count: product.termMonths })}
+        </AppText>
+      ) : null}
+      {links}
+    </>
   );
+
   return (
     <ActionFooter
       caption={isPriceUnavailable ? t("memberships.paywall.noPrices") : undefined}

@@ -7,12 +7,14 @@ import IconTile from "@/components/common/IconTile";
 import SelectionMark from "@/components/common/SelectionMark";
 import SelectableCard from "@/components/memberships/SelectableCard";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { ENTITLEMENT_APPEARANCE } from "@/styles/entitlementAppearance";
 
 /** `activeUntil` is set only while the user has `entitlement`. */
 export default function ProductOption({ entitlement, activeUntil, isSelected, onPress, disabled }) {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const name = t(`memberships.products.${entitlement}.name`);
   const description = activeUntil
     ? t("memberships.status.until", { date: formatFullDate(activeUntil) })
@@ -26,7 +28,7 @@ export default function ProductOption({ entitlement, activeUntil, isSelected, on
       disabled={disabled}
       className="flex-row items-center gap-3"
     >
-      <IconTile {...ENTITLEMENT_APPEARANCE[entitlement]} />
+      {isNarrow ? null : <IconTile {...ENTITLEMENT_APPEARANCE[entitlement]} />}
       <View className="flex-1">
         <AppText weight="semibold">{name}</AppText>
         <AppText variant="caption">{description}</AppText>

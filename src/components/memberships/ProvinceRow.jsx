@@ -3,15 +3,35 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import Chip from "@/components/common/Chip";
+import IconButton from "@/components/common/IconButton";
 import RowText from "@/components/common/RowText";
 import SelectionMark from "@/components/common/SelectionMark";
 import { useServices } from "@/contexts/ServicesContext";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { summarizeNames } from "@/utils/summarizeNames";
 
 function describeFilters({ districts, types }, t) {
   const typeNames = types.map((type) => t(`common.jobTypes.${type}`));
   const summaries = [districts, typeNames].map(summarizeNames).filter(Boolean);
-  return summaries.join(" · ") || t("memberships.filter.allJobs");
+  return summaries.join("\n") || t("memberships.filter.allJobs");
+}
+
+function FilterButton({ city, ...buttonProps }) {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
+  const label = t("memberships.filter.actionFor", { city });
+
+  if (isNarrow) {
+    return <IconButton variant="filled" icon="options-outline" label={label} {...buttonProps} />;
+  }
+  return (
+    <Chip
+      icon="options-outline"
+      label={t("memberships.filter.action")}
+      aria-label={label}
+      {...buttonProps}
+    />
+  );
 }
 
 /** `follow` is undefined for a city that is not followed. Both callbacks receive `city`. */
@@ -40,13 +60,7 @@ function ProvinceRow({ city, follow, onToggle, onFilter, disabled }) {
         <RowText title={city} subtitle={filterSummary} />
       </Pressable>
       {follow ? (
-        <Chip
-          icon="options-outline"
-          label={t("memberships.filter.action")}
-          aria-label={t("memberships.filter.actionFor", { city })}
-          onPress={() => onFilter(city)}
-          disabled={disabled}
-        />
+        <FilterButton city={city} onPress={() => onFilter(city)} disabled={disabled} />
       ) : null}
     </View>
   );

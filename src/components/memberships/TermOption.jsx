@@ -5,31 +5,44 @@ import AppText from "@/components/common/AppText";
 import Badge from "@/components/common/Badge";
 import SelectableCard from "@/components/memberships/SelectableCard";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { formatPrice, getMonthlyPrice } from "@/utils/prices";
 
+/** A tile of half the width or, in a narrow window, a row of the whole width. */
 export default function TermOption({ product, savingPercent, ...cardProps }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const term = t("memberships.paywall.term", { count: product.termMonths });
   const price = formatPrice(product, formatters);
   const monthlyPrice = t("memberships.paywall.monthlyPrice", {
     price: formatPrice(getMonthlyPrice(product), formatters),
   });
+  const label = `${term}, ${price}, ${monthlyPrice}`;
+  const savingBadge =
+    savingPercent > 0 ? (
+      <Badge label={t("memberships.paywall.saving", { percent: savingPercent })} tone="success" />
+    ) : null;
 
+  if (isNarrow) {
+    return (
+      <SelectableCard label={label} className="w-full" {...cardProps}>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText weight="semibold">{term}</AppText>
+          <AppText variant="title">{price}</AppText>
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText variant="caption">{monthlyPrice}</AppText>
+          {savingBadge}
+        </View>
+      </SelectableCard>
+    );
+  }
   return (
-    <SelectableCard
-      label={`${term}, ${price}, ${monthlyPrice}`}
-      className="grow basis-2/5"
-      {...cardProps}
-    >
+    <SelectableCard label={label} className="grow basis-2/5" {...cardProps}>
       <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-x-1">
         <AppText variant="label">{term}</AppText>
-        {savingPercent > 0 ? (
-          <Badge
-            label={t("memberships.paywall.saving", { percent: savingPercent })}
-            tone="success"
-          />
-        ) : null}
+        {savingBadge}
       </View>
       <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
         {price}

@@ -91,15 +91,23 @@ describe("the cities", () => {
 });
 
 describe("the alerts switch", () => {
-  test("saves the cities and opens Paywall without a membership", async () => {
-    const { user, fakeApi, getCurrentRoute } = await renderFollowedCities();
-    await user.press(await findCheckbox("İzmir"));
+  test("opens Paywall without a membership", async () => {
+    const { user, getCurrentRoute } = await renderFollowedCities();
 
     await user.press(await findAlertsSwitch(false));
 
     await waitFor(() =>
       expect(getCurrentRoute()).toEqual({ name: "Paywall", params: { entitlement: "cityAlerts" } }),
     );
+  });
+
+  test("saves the selected cities before it opens Paywall", async () => {
+    const { user, fakeApi, getCurrentRoute } = await renderFollowedCities();
+    await user.press(await findCheckbox("İzmir"));
+
+    await user.press(await findAlertsSwitch(false));
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe("Paywall"));
     expect(fakeApi.state.cityFollows).toEqual(buildCityFollows(["İzmir"]));
   });
 

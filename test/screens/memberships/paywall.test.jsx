@@ -2,12 +2,15 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import PaywallScreen from "@/app/memberships/PaywallScreen";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { unavailableStoreClient } from "@/services/device/unavailableStoreClient";
 
 import { throwProblem } from "../../fakeApi/responses";
 import { buildEntitlements } from "../../fixtures/memberships";
 import { CURRENT_USER_ID } from "../../fixtures/users";
 import { renderScreen } from "../../support/renderScreen";
+
+jest.mock("@/hooks/useIsShortWindow");
 
 const SUBSCRIBE_BUTTON = { name: /^Subscribe for/ };
 
@@ -18,6 +21,10 @@ function renderPaywall({ entitlement = "mapContact", ...options } = {}) {
 async function pressSubscribe(user) {
   await user.press(await screen.findByRole("button", SUBSCRIBE_BUTTON));
 }
+
+beforeEach(() => {
+  useIsShortWindow.mockReturnValue(false);
+});
 
 describe("the offer", () => {
   test("opens on the product that led there", async () => {
@@ -81,16 +88,24 @@ describe("the offer", () => {
 });
 
 describe("purchasing", () => {
-  test("submits the receipt of the chosen term and closes", async () => {
-    const { user, fakeApi, getCurrentRoute } = await renderPaywall();
+  test("submits the receipt of the chosen term", async () => {
+    const { user, fakeApi } = await renderPaywall();
     await user.press(await screen.findByRole("radio", { name: /^12 months/ }));
 
     await pressSubscribe(user);
 
-    await waitFor(() => expect(getCurrentRoute().name).toBe("Tabs"));
+    await screen.findByText("Map contact is now active.");
     expect(fakeApi.getRequests("POST /purchases")).toMatchObject([
       { body: { platform: Platform.OS, receipt: expect.stringContaining("map_contact_12m") } },
     ]);
+  });
+
+  test("closes after the purchase of the requested product", async () => {
+    const { user, getCurrentRoute } = await renderPaywall();
+
+    await pressSubscribe(user);
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe("Tabs"));
   });
 
   test("stays open after the purchase of another product than the requested one", async () => {
@@ -186,6 +201,14 @@ describe("purchasing", () => {
 });
 
 describe("Restore purchases", () => {
+  test("is offered in a short window too", async () => {
+    useIsShortWindow.mockReturnValue(true);
+
+    await renderPaywall();
+
+    expect(await screen.findByRole("button", { name: "Restore purchases" })).toBeOnTheScreen();
+  });
+
   test("closes once the requested membership is restored", async () => {
     const { user, services, getCurrentRoute } = await renderPaywall();
     await services.storeClient.buyProduct({
