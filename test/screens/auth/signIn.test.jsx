@@ -17,6 +17,13 @@ async function openCodeScreen(options) {
   return { ...app, codeInput: await screen.findByLabelText("Sign-in code") };
 }
 
+async function requestNewCode() {
+  const app = await openCodeScreen();
+  app.services.clock.setTime(TEST_NOW.getTime() + 60_000);
+  await app.user.press(await screen.findByRole("button", { name: "Send a new code" }));
+  return app;
+}
+
 describe("Sign-in", () => {
   test("sends the address trimmed and in lower case", async () => {
     const { user, fakeApi } = await renderApp({ isSignedIn: false });
@@ -80,7 +87,7 @@ describe("Sign-in", () => {
 });
 
 describe("Sign-in code", () => {
-  test("signs a member in with a pasted code that has a space and a leading zero", async () => {
+  test("signs a user in with a pasted code that has a space and a leading zero", async () => {
     const { codeInput } = await openCodeScreen();
 
     fireEvent.changeText(codeInput, "012 345");
@@ -134,13 +141,16 @@ describe("Sign-in code", () => {
     expect(screen.queryByRole("button", { name: "Send a new code" })).not.toBeOnTheScreen();
   });
 
-  test("sends a new code after a minute and restarts the timer", async () => {
-    const { user, services, fakeApi } = await openCodeScreen();
-    services.clock.setTime(TEST_NOW.getTime() + 60_000);
+  test("sends a new code after a minute", async () => {
+    const { fakeApi } = await requestNewCode();
 
-    await user.press(await screen.findByRole("button", { name: "Send a new code" }));
+    expect(await screen.findByText("We sent a new code")).toBeOnTheScreen();
+    expect(fakeApi.getRequests("POST /auth/code")).toHaveLength(2);
+  });
+
+  test("restarts the countdown after a new code", async () => {
+    await requestNewCode();
 
     expect(await screen.findByText("You can ask for a new code in 60 s")).toBeOnTheScreen();
-    expect(fakeApi.getRequests("POST /auth/code")).toHaveLength(2);
   });
 });
