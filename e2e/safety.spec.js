@@ -45,7 +45,7 @@ test("a reported review is marked for moderation", async ({ createUser, openApp,
   expect(await selectRows(server, "SELECT reported FROM reviews")).toEqual([{ reported: true }]);
 });
 
-test("a block hides the member's jobs until it is lifted", async ({ createUser, openApp }) => {
+test("a block hides the user's jobs until it is lifted", async ({ createUser, openApp }) => {
   const job = await postJob(await createUser());
   const page = await openApp(await createUser(), { path: `jobs/${job.id}` });
 

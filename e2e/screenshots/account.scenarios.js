@@ -1,16 +1,17 @@
-import { foregroundApp, openDeepLink } from "../support/device.js";
+import { foregroundApp } from "../support/device.js";
 import { createAssignedJob, createCompletedJob } from "../support/jobs.js";
 import { defineScenario } from "../support/scenarios.js";
 import { requestSignInCode } from "../support/signIn.js";
 import { buildLongText } from "../support/text.js";
 
 const LONG_NAME = "Ayşe Gülsüm Şehnaz Karaosmanoğlu Büyükçekmeceli";
+const LONGEST_NAME = `${LONG_NAME} Abdurrahmanoğulları Kahramanoğlu`;
 
 const pressButton = (page, name) => page.getByRole("button", { name }).first().click();
 const getHeading = (page, name) => page.getByRole("heading", { name }).first();
 
 /** Returns a state that presses the buttons `buttonNames` and waits for `headingName`. */
-function openHeading(buttonNames, headingName) {
+function createNavigationStep(buttonNames, headingName) {
   return async (page) => {
     for (const name of buttonNames) await pressButton(page, name);
     await getHeading(page, headingName).waitFor();
@@ -40,12 +41,18 @@ defineScenario("sign-in", {
       await page.getByLabel("Sign-in code").fill(code === "000000" ? "000001" : "000000");
       await page.getByRole("alert").waitFor();
     },
-    "profile-setup": async (page, { server }) => {
-      const { code } = await server.get("/dev/sign-in-code");
-      await page.getByLabel("Sign-in code").fill(code);
-      await page.getByLabel("Full name").waitFor();
-    },
-    "profile-setup-errors": async (page) => {
+  },
+});
+
+defineScenario("profile-setup", {
+  setUp: async ({ createUser, server }) => ({
+    user: await createUser({ hasProfile: false }),
+    server,
+  }),
+  requestPath: /^\/provinces$/,
+  getContent: (page) => page.getByLabel("Full name"),
+  states: {
+    "missing-fields": async (page) => {
       await page.getByLabel("Bar association").selectOption({ label: "İstanbul" });
       await pressButton(page, "Save and continue");
       await page.getByText("Check the marked fields.").waitFor();
@@ -65,13 +72,29 @@ defineScenario("sign-in", {
   },
 });
 
+// The launch waits for the profile, because the device has a token and no stored profile.
+defineScenario("profile-long-text", {
+  async setUp({ createUser }) {
+    const user = await createUser({
+      email: "ayse.gulsum.sehnaz.karaosmanoglu.buyukcekmeceli@hukuk-burosu.example.com",
+      fullName: LONGEST_NAME,
+      barCity: "Kahramanmaraş",
+      barRegistryNo: "12345678901234567890",
+    });
+    return { user, path: "profile" };
+  },
+  requestPath: /^\/me$/,
+  hasOfflineState: false,
+  getContent: (page) => page.getByText("No reviews yet"),
+});
+
 defineScenario("profile", {
   async setUp({ createUser }) {
     const user = await createUser({ phone: "0532 000 00 01" });
-    const [author, formerMember] = [await createUser(), await createUser()];
+    const [author, deletedUser] = [await createUser(), await createUser()];
     await addReview({ author, target: user, stars: 3, comment: buildLongText(500) });
     await addReview({
-      author: formerMember,
+      author: deletedUser,
       target: user,
       stars: 4,
       comment: "The documents arrived in good time.",
@@ -82,7 +105,7 @@ defineScenario("profile", {
       stars: 5,
       comment: "Well prepared, and sent the record within the hour.",
     });
-    await formerMember.delete("/me");
+    await deletedUser.delete("/me");
     return { user, path: "profile" };
   },
   requestPath: /^\/users\/.+\/reviews$/,
@@ -90,33 +113,37 @@ defineScenario("profile", {
   states: {
     account: (page) =>
       page.getByRole("button", { name: "Delete account" }).scrollIntoViewIfNeeded(),
-    "sign-out": openHeading(["Sign out"], "Sign out?"),
-    deletion: openHeading(["Cancel", "Delete account"], "Delete account"),
-    reviews: openHeading(["Back", "See all"], "Reviews"),
-    edit: openHeading(["Back", "Edit profile"], "Edit profile"),
+    "sign-out": createNavigationStep(["Sign out"], "Sign out?"),
+    deletion: createNavigationStep(["Cancel", "Delete account"], "Delete account"),
+    "deletion-confirm": createNavigationStep(
+      ["Delete my account"],
+      "Delete your account for good?",
+    ),
+    reviews: createNavigationStep(["Cancel", "Back", "See all"], "Reviews"),
+    edit: createNavigationStep(["Back", "Edit profile"], "Edit profile"),
     "edit-office": (page) => page.getByLabel("IBAN").scrollIntoViewIfNeeded(),
-    settings: openHeading(["Close", "Settings"], "Settings"),
-    language: openHeading(["Language"], "Language"),
-    "blocked-empty": openHeading(["Close", "Blocked members"], "Nobody is blocked"),
-    privacy: openHeading(["Back", "Privacy notice"], "Privacy notice"),
+    settings: createNavigationStep(["Close", "Settings"], "Settings"),
+    language: createNavigationStep(["Language"], "Language"),
+    privacy: createNavigationStep(["Close", "Privacy notice"], "Privacy notice"),
+    terms: createNavigationStep(["Back", "Terms of use"], "Terms of use"),
   },
 });
 
 defineScenario("user-profile", {
   async setUp({ createUser, server }) {
     const user = await createUser();
-    const colleague = await createUser({ fullName: LONG_NAME, barCity: "Kahramanmaraş" });
+    const otherUser = await createUser({ fullName: LONG_NAME, barCity: "Kahramanmaraş" });
     await addReview({
       author: await createUser(),
-      target: colleague,
+      target: otherUser,
       stars: 5,
       comment: "Punctual and thorough.",
     });
-    await createAssignedJob({ owner: user, assignee: colleague });
+    await createAssignedJob({ owner: user, assignee: otherUser });
     await server.dependencies.pool.query("UPDATE users SET verified_at = now() WHERE id = $1", [
-      colleague.id,
+      otherUser.id,
     ]);
-    return { user, path: `users/${colleague.id}` };
+    return { user, path: `users/${otherUser.id}` };
   },
   requestPath: /^\/users\/[^/]+$/,
   getContent: (page) => page.getByText("Punctual and thorough."),
@@ -125,7 +152,7 @@ defineScenario("user-profile", {
       await pressButton(page, "More");
       await page.getByRole("dialog").waitFor();
     },
-    report: openHeading(["Report member"], "Report member"),
+    report: createNavigationStep(["Report member"], "Report member"),
     block: async (page) => {
       for (const name of ["Close", "More", "Block member"]) await pressButton(page, name);
       await page.getByText("You have a job in progress together.").waitFor();
@@ -134,10 +161,23 @@ defineScenario("user-profile", {
       await pressButton(page, "Block");
       await page.getByText("You have blocked this member").waitFor();
     },
-    "blocked-list": async (page) => {
-      await openDeepLink(page, "settings");
-      await pressButton(page, "Blocked members");
-      await page.getByRole("button", { name: "Unblock" }).waitFor();
-    },
+  },
+});
+
+defineScenario("blocked-users", {
+  async setUp({ createUser }) {
+    const user = await createUser();
+    const blockedUsers = [await createUser(), await createUser({ fullName: LONG_NAME })];
+    for (const { id } of blockedUsers) await user.put(`/me/blocks/${id}`);
+    return { user, path: "settings" };
+  },
+  navigate: (page) => pressButton(page, "Blocked members"),
+  requestPath: /^\/me\/blocks$/,
+  getContent: (page) => page.getByText(LONG_NAME),
+  states: {
+    empty: createNavigationStep(
+      [`Unblock Av. ${LONG_NAME}`, "Unblock Av. Deniz Şahin"],
+      "Nobody is blocked",
+    ),
   },
 });

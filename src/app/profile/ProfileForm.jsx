@@ -17,6 +17,7 @@ export default function ProfileForm({ formik, appBar, header, submitLabel, child
   if (isLoading || error) {
     return (
       <FormScreen appBar={appBar}>
+        {error ? null : header}
         <View className="-m-4">
           {error ? <ErrorState error={error} onRetry={retry} /> : <FormSkeleton fieldCount={5} />}
         </View>

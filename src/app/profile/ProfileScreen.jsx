@@ -16,8 +16,10 @@ import ListRow from "@/components/common/ListRow";
 import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
 import SectionHeader from "@/components/common/SectionHeader";
+import ProfileHeaderCard from "@/components/profile/ProfileHeaderCard";
 import ProfileIdentity from "@/components/profile/ProfileIdentity";
 import ProfileStatistics from "@/components/profile/ProfileStatistics";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { selectCurrentUser } from "@/store/sessionSlice";
 import { useGetMeQuery } from "@/store/usersApi";
 import { formatPhoneNumber } from "@/utils/profileForm";
@@ -25,6 +27,7 @@ import { formatPhoneNumber } from "@/utils/profileForm";
 export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useSelector(selectCurrentUser);
+  const isHeaderPinned = !useIsShortWindow();
   const reviewProps = useReviews(user.id);
   const { refetch: refetchUser } = useGetMeQuery();
   const { refetch: refetchReviews } = reviewProps.query;
@@ -45,7 +48,8 @@ export default function ProfileScreen({ navigation }) {
     <Screen>
       <AppBar
         variant="large"
-        titleContent={<ProfileIdentity user={user} />}
+        title={t("profile.title")}
+        titleContent={isHeaderPinned ? <ProfileIdentity user={user} /> : null}
         actions={
           <IconButton
             variant="filled"
@@ -55,9 +59,10 @@ export default function ProfileScreen({ navigation }) {
           />
         }
       >
-        <ProfileStatistics user={user} />
+        {isHeaderPinned ? <ProfileStatistics user={user} /> : null}
       </AppBar>
       <ScrollContent onRefresh={refetchProfile}>
+        {isHeaderPinned ? null : <ProfileHeaderCard user={user} />}
         <Card variant="list">
           <FollowedCitiesRow />
           <FeesRow />

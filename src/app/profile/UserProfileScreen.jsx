@@ -13,12 +13,14 @@ import QueryContent from "@/components/common/QueryContent";
 import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
 import SkeletonList from "@/components/common/SkeletonList";
+import ProfileHeaderCard from "@/components/profile/ProfileHeaderCard";
 import ProfileHeaderSkeleton from "@/components/profile/ProfileHeaderSkeleton";
 import ProfileIdentity from "@/components/profile/ProfileIdentity";
 import ProfileStatistics from "@/components/profile/ProfileStatistics";
 import UserFactsCard from "@/components/profile/UserFactsCard";
 import { useDisclosure } from "@/hooks/useDisclosure";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useGetUserQuery } from "@/store/usersApi";
 
 export default function UserProfileScreen({ navigation, route }) {
@@ -30,8 +32,19 @@ export default function UserProfileScreen({ navigation, route }) {
   const reviewProps = useReviews(userId);
   const { menuItems, overlays } = useSafetyActions({ user });
   const menu = useDisclosure();
+  const isHeaderPinned = !useIsShortWindow();
 
   const refetchProfile = () => Promise.all([userQuery.refetch(), reviewProps.query.refetch()]);
+
+  function renderPinnedHeader() {
+    if (!user) return userQuery.isError ? null : <ProfileHeaderSkeleton />;
+    return (
+      <>
+        <ProfileIdentity user={user} />
+        <ProfileStatistics user={user} />
+      </>
+    );
+  }
 
   function renderDetails() {
     if (user.isBlocked) {
@@ -69,11 +82,10 @@ export default function UserProfileScreen({ navigation, route }) {
           ) : null
         }
       >
-        {user ? <ProfileIdentity user={user} /> : null}
-        {user ? <ProfileStatistics user={user} /> : null}
-        {user || userQuery.isError ? null : <ProfileHeaderSkeleton />}
+        {isHeaderPinned ? renderPinnedHeader() : null}
       </AppBar>
       <ScrollContent onRefresh={refetchProfile} hasBottomInset={!user?.isBlocked}>
+        {user && !isHeaderPinned ? <ProfileHeaderCard user={user} /> : null}
         <QueryContent query={userQuery} skeleton={<SkeletonList count={2} />}>
           {renderDetails}
         </QueryContent>

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import DataExportRow from "@/app/safety/DataExportRow";
@@ -6,9 +7,10 @@ import ActionFooter from "@/components/common/ActionFooter";
 import AppBar from "@/components/common/AppBar";
 import Card from "@/components/common/Card";
 import ConfirmDialog from "@/components/common/ConfirmDialog";
-import ListRow from "@/components/common/ListRow";
+import IconTile from "@/components/common/IconTile";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import PillButton from "@/components/common/PillButton";
+import RowText from "@/components/common/RowText";
 import Screen from "@/components/common/Screen";
 import ScrollContent from "@/components/common/ScrollContent";
 import SectionHeader from "@/components/common/SectionHeader";
@@ -41,12 +43,13 @@ export default function AccountDeletionScreen({ navigation }) {
         <SectionHeader title={t("safety.deletion.heading")} />
         <Card variant="list">
           {Object.entries(EFFECT_ICONS).map(([effect, icon]) => (
-            <ListRow
-              key={effect}
-              icon={icon}
-              title={t(`safety.deletion.effects.${effect}.title`)}
-              subtitle={t(`safety.deletion.effects.${effect}.detail`)}
-            />
+            <View key={effect} className="flex-row items-start gap-3 py-3">
+              <IconTile icon={icon} />
+              <RowText
+                title={t(`safety.deletion.effects.${effect}.title`)}
+                subtitle={t(`safety.deletion.effects.${effect}.detail`)}
+              />
+            </View>
           ))}
         </Card>
         <Card variant="list">

@@ -22,11 +22,10 @@ export default function BlockUserDialog({ user, onBlocked, onClose }) {
   const [blockUser] = useBlockUserMutation();
   const userQuery = useGetUserQuery(user.id);
   const assignmentWarning = getAssignmentWarning(userQuery, t);
-  const name = formatUserName(user);
 
   function handleConfirm() {
     runMutation(() => blockUser(user.id), {
-      successMessage: t("safety.block.success", { name }),
+      successMessage: t("safety.block.success"),
       onSuccess: () => {
         onClose();
         onBlocked?.();
@@ -38,7 +37,7 @@ export default function BlockUserDialog({ user, onBlocked, onClose }) {
     <ConfirmDialog
       isVisible
       isDestructive
-      title={t("safety.block.title", { name })}
+      title={t("safety.block.title", { name: formatUserName(user) })}
       confirmLabel={t("safety.block.confirm")}
       isLoading={isRunning || userQuery.isFetching}
       onConfirm={handleConfirm}

@@ -1,31 +1,13 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
-import UnblockButton from "@/app/safety/UnblockButton";
+import BlockedUserRow from "@/app/safety/BlockedUserRow";
 import AppBar from "@/components/common/AppBar";
 import EmptyState from "@/components/common/EmptyState";
-import InitialsAvatar from "@/components/common/InitialsAvatar";
 import PagedList from "@/components/common/PagedList";
-import RowLayout from "@/components/common/RowLayout";
 import Screen from "@/components/common/Screen";
 import SkeletonList from "@/components/common/SkeletonList";
-import UserName from "@/components/common/UserName";
 import { usePagedItems } from "@/hooks/usePagedItems";
 import { useListBlocksInfiniteQuery } from "@/store/safetyApi";
-
-const BlockedUserRow = memo(function BlockedUserRow({ user }) {
-  // The key resets the button's busy state when the list recycles the row for another user.
-  const unblockButton = (
-    <UnblockButton key={user.id} user={user} variant="secondary" size="small" />
-  );
-
-  return (
-    <RowLayout action={unblockButton}>
-      <InitialsAvatar user={user} />
-      <UserName user={user} numberOfLines={2} />
-    </RowLayout>
-  );
-});
 
 const renderRow = ({ item }) => <BlockedUserRow user={item} />;
 

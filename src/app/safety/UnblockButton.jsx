@@ -11,18 +11,15 @@ export default function UnblockButton({ user, ...buttonProps }) {
   const { formatUserName } = useFormatters();
   const { runMutation, isRunning } = useMutationRunner();
   const [unblockUser] = useUnblockUserMutation();
-  const name = formatUserName(user);
 
   function handlePress() {
-    runMutation(() => unblockUser(user.id), {
-      successMessage: t("safety.unblock.success", { name }),
-    });
+    runMutation(() => unblockUser(user.id), { successMessage: t("safety.unblock.success") });
   }
 
   return (
     <PillButton
       label={t("safety.unblock.action")}
-      aria-label={t("safety.unblock.actionFor", { name })}
+      aria-label={t("safety.unblock.actionFor", { name: formatUserName(user) })}
       isLoading={isRunning}
       onPress={handlePress}
       {...buttonProps}

@@ -48,7 +48,7 @@ export default function OfficeFields({ formik }) {
         label={t("profile.fields.iban")}
         isOptional
         hint={t("profile.form.ibanHint")}
-        placeholder="TR00 0000 0000 0000 0000 0000 00"
+        placeholder="TR00 0000 0000 …"
         autoCapitalize="characters"
         autoCorrect={false}
         {...bindField(formik, "iban")}

@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import ProfileScreen from "@/app/profile/ProfileScreen";
 import ReviewListScreen from "@/app/profile/ReviewListScreen";
 import UserProfileScreen from "@/app/profile/UserProfileScreen";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { queueMessage } from "@/store/outboxSlice";
 
 import { throwProblem } from "../../fakeApi/responses";
@@ -11,8 +12,14 @@ import { buildMe, buildReview, buildUserProfile, buildUserSummary } from "../../
 import { renderApp } from "../../support/renderApp";
 import { renderScreen } from "../../support/renderScreen";
 
+jest.mock("@/hooks/useIsShortWindow");
+
+beforeEach(() => {
+  useIsShortWindow.mockReturnValue(false);
+});
+
 describe("Profile", () => {
-  test("shows the member's registration, rating and contact details", async () => {
+  test("shows the user's registration, rating and contact details", async () => {
     await renderScreen(ProfileScreen, { state: { me: buildMe({ phone: "+905320000001" }) } });
 
     for (const text of [
@@ -26,7 +33,16 @@ describe("Profile", () => {
     }
   });
 
-  test("presents a member without reviews as new", async () => {
+  test("shows the name under a plain title in a short window", async () => {
+    useIsShortWindow.mockReturnValue(true);
+
+    await renderScreen(ProfileScreen);
+
+    expect(await screen.findByRole("heading", { name: "Av. Selin Er" })).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Profile" })).toBeOnTheScreen();
+  });
+
+  test("presents a user without reviews as new", async () => {
     await renderScreen(ProfileScreen, {
       state: { me: buildMe({ ratingAvg: null, ratingCount: 0 }) },
     });
@@ -85,11 +101,11 @@ describe("Profile", () => {
   });
 });
 
-describe("another member's profile", () => {
-  const renderProfileOf = (colleague) =>
+describe("another user's profile", () => {
+  const renderProfileOf = (otherUser) =>
     renderScreen(UserProfileScreen, {
-      params: { userId: colleague.id },
-      state: { users: [colleague] },
+      params: { userId: otherUser.id },
+      state: { users: [otherUser] },
     });
 
   test("shows the second bar and the registry number", async () => {
@@ -97,6 +113,18 @@ describe("another member's profile", () => {
 
     expect(await screen.findByText("İstanbul No. 2 Bar · No. 12345")).toBeOnTheScreen();
   });
+
+  test.each([false, true])(
+    "does not truncate a long name if isShortWindow is %p",
+    async (isShortWindow) => {
+      const fullName = "Ayşe Gülsüm Şehnaz Karaosmanoğlu Büyükçekmeceli";
+      useIsShortWindow.mockReturnValue(isShortWindow);
+
+      await renderProfileOf(buildUserProfile({ fullName }));
+
+      expect(await screen.findByText(`Av. ${fullName}`)).not.toHaveProp("numberOfLines");
+    },
+  );
 
   test.each([
     [true, "Checked against the bar roll"],
@@ -107,7 +135,7 @@ describe("another member's profile", () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  test("says that a member who cannot be seen is unavailable", async () => {
+  test("says that a user who cannot be seen is unavailable", async () => {
     await renderScreen(UserProfileScreen, { params: { userId: createId() } });
 
     expect(await screen.findByText("This is no longer available.")).toBeOnTheScreen();

@@ -51,7 +51,15 @@ describe("Profile Setup", () => {
     await waitFor(() => expect(fakeApi.state.me.homeCity).toBe("İzmir"));
   });
 
-  test("drops the second bar for a province that has one bar", async () => {
+  test("offers no second bar for a province that has one bar", async () => {
+    await renderSetup();
+
+    await selectOption("Bar association", "Çorum");
+
+    expect(screen.queryByRole("switch")).not.toBeOnTheScreen();
+  });
+
+  test("resets isSecondBar when the bar changes", async () => {
     const { user, fakeApi } = await renderSetup();
     await selectOption("Bar association", "Ankara");
     await user.press(screen.getByRole("switch", { name: "No. 2 Bar" }));
@@ -59,7 +67,6 @@ describe("Profile Setup", () => {
     await selectOption("Bar association", "Çorum");
     await user.press(getSubmitButton());
 
-    expect(screen.queryByRole("switch")).not.toBeOnTheScreen();
     await waitFor(() =>
       expect(fakeApi.state.me).toMatchObject({ barCity: "Çorum", isSecondBar: false }),
     );
@@ -91,14 +98,23 @@ describe("Profile Setup", () => {
 describe("Edit profile", () => {
   const getSaveButton = () => screen.getByRole("button", { name: "Save" });
 
-  test("saves the office details and closes", async () => {
-    const { user, fakeApi, getCurrentRoute } = await renderScreen(ProfileEditScreen);
+  test("saves the office details", async () => {
+    const { user, fakeApi } = await renderScreen(ProfileEditScreen);
     await fillField("Tax office (optional)", "Kızılbey");
 
     await user.press(getSaveButton());
 
-    await waitFor(() => expect(getCurrentRoute().name).toBe("Tabs"));
+    await screen.findByText("Profile saved");
     expect(fakeApi.state.me).toMatchObject({ fullName: "Selin Er", taxOffice: "Kızılbey" });
+  });
+
+  test("closes after saving", async () => {
+    const { user, getCurrentRoute } = await renderScreen(ProfileEditScreen);
+    await fillField("Full name", "Selin Kaya");
+
+    await user.press(getSaveButton());
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe("Tabs"));
   });
 
   test("refuses an IBAN with wrong check digits", async () => {
@@ -144,7 +160,7 @@ describe("Edit profile", () => {
     expect(await screen.findByRole("heading", { name: "Discard your changes?" })).toBeOnTheScreen();
   });
 
-  test("tells a verified member what removes the badge", async () => {
+  test("tells a verified user what removes the badge", async () => {
     await renderScreen(ProfileEditScreen, { state: { me: buildMe({ isVerified: true }) } });
 
     expect(await screen.findByText(/removes your verified badge/)).toBeOnTheScreen();

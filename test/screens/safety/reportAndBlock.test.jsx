@@ -7,10 +7,10 @@ import { throwProblem } from "../../fakeApi/responses";
 import { buildMe, buildReview, buildUserProfile } from "../../fixtures/users";
 import { renderScreen } from "../../support/renderScreen";
 
-function renderProfile(colleague, state) {
+function renderProfile(otherUser, state) {
   return renderScreen(UserProfileScreen, {
-    params: { userId: colleague.id },
-    state: { users: [colleague], ...state },
+    params: { userId: otherUser.id },
+    state: { users: [otherUser], ...state },
   });
 }
 
@@ -25,9 +25,9 @@ async function sendReport(user, reason) {
 }
 
 describe("a report", () => {
-  test("of a member carries the reason and the details", async () => {
-    const colleague = buildUserProfile();
-    const { user, fakeApi } = await renderProfile(colleague);
+  test("of a user carries the reason and the details", async () => {
+    const otherUser = buildUserProfile();
+    const { user, fakeApi } = await renderProfile(otherUser);
     await chooseMenuItem(user, "Report member");
     await user.paste(await screen.findByLabelText("Details (optional)"), " Not on the roll. ");
 
@@ -36,16 +36,16 @@ describe("a report", () => {
     expect(await screen.findByText("Report sent. Thank you.")).toBeOnTheScreen();
     expect(fakeApi.getRequests("POST /abuse-reports")[0].body).toEqual({
       targetType: "user",
-      targetId: colleague.id,
+      targetId: otherUser.id,
       reason: "not_a_lawyer",
       note: "Not on the roll.",
     });
   });
 
   test("of a review names that review", async () => {
-    const colleague = buildUserProfile();
-    const review = buildReview({ targetId: colleague.id });
-    const { user, fakeApi } = await renderProfile(colleague, { reviews: [review] });
+    const otherUser = buildUserProfile();
+    const review = buildReview({ targetId: otherUser.id });
+    const { user, fakeApi } = await renderProfile(otherUser, { reviews: [review] });
     await user.press(await screen.findByRole("button", { name: "Report review" }));
 
     await sendReport(user, "Insult or harassment");
@@ -58,9 +58,9 @@ describe("a report", () => {
   });
 
   test("is not offered for the user's own review", async () => {
-    const colleague = buildUserProfile();
-    const review = buildReview({ targetId: colleague.id, author: buildMe() });
-    await renderProfile(colleague, { reviews: [review] });
+    const otherUser = buildUserProfile();
+    const review = buildReview({ targetId: otherUser.id, author: buildMe() });
+    await renderProfile(otherUser, { reviews: [review] });
 
     await screen.findByText(review.comment);
 
@@ -100,7 +100,7 @@ describe("a report", () => {
 });
 
 describe("a block", () => {
-  test("takes effect after a confirmation, and the profile offers Unblock", async () => {
+  test("makes the profile offer Unblock", async () => {
     const { user } = await renderProfile(buildUserProfile());
     await chooseMenuItem(user, "Block member");
 
@@ -135,9 +135,18 @@ describe("a block", () => {
 });
 
 describe("Blocked members", () => {
-  test("removes a member who is unblocked", async () => {
-    const colleague = buildUserProfile({ isBlocked: true });
-    const { user } = await renderScreen(BlockedUsersScreen, { state: { users: [colleague] } });
+  test("identifies a user by name and bar", async () => {
+    const otherUser = buildUserProfile({ barCity: "İzmir", isBlocked: true });
+
+    await renderScreen(BlockedUsersScreen, { state: { users: [otherUser] } });
+
+    expect(await screen.findByText("Av. Deniz Şahin")).not.toHaveProp("numberOfLines");
+    expect(screen.getByText("İzmir Bar")).toBeOnTheScreen();
+  });
+
+  test("removes a user who is unblocked", async () => {
+    const otherUser = buildUserProfile({ isBlocked: true });
+    const { user } = await renderScreen(BlockedUsersScreen, { state: { users: [otherUser] } });
 
     await user.press(await screen.findByRole("button", { name: "Unblock Av. Deniz Şahin" }));
 
