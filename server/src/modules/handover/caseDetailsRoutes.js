@@ -2,7 +2,8 @@ import { Router } from "express";
 import { assertJobRole, getJobState } from "../jobs/jobDetail.js";
 import { getJobTarget } from "../jobs/jobTarget.js";
 import { getCaseDetails } from "./caseDetailsQueries.js";
-import { saveCaseDetails, saveCertificateFiling } from "./caseDetailsService.js";
+import { saveCaseDetails } from "./caseDetailsService.js";
+import { saveCertificateFiling } from "./certificateService.js";
 
 export function createCaseDetailsRouter({ pool, clock }) {
   const router = Router();

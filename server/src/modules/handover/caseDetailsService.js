@@ -1,8 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { runInTransaction } from "../../db/transaction.js";
-import { ApiError } from "../../http/apiError.js";
-import { recordCertificateFiling } from "../jobs/assignmentQueries.js";
-import { assertJobRole, getJobDetail, lockJob } from "../jobs/jobDetail.js";
+import { assertJobRole, lockJob } from "../jobs/jobDetail.js";
 import { enqueueJobChange } from "../jobs/jobRealtime.js";
 import { notifyUsers } from "../notifications/notificationService.js";
 import { getCaseDetails, upsertCaseDetails } from "./caseDetailsQueries.js";
@@ -23,19 +21,5 @@ export function saveCaseDetails(pool, target, input) {
     }
     await enqueueJobChange(client, jobId);
     return caseDetails;
-  });
-}
-
-/** Records whether the authorisation certificate is filed on UYAP, and returns the job. */
-export function saveCertificateFiling(pool, target, { isFiled }) {
-  const { jobId, now } = target;
-  return runInTransaction(pool, async (client) => {
-    const job = await lockJob(client, target);
-    assertJobRole(job, ["owner"]);
-    if (!job.assigneeId) throw new ApiError("job_status_conflict");
-
-    await recordCertificateFiling(client, { jobId, filedAt: isFiled ? now : null });
-    await enqueueJobChange(client, jobId);
-    return getJobDetail(client, target);
   });
 }

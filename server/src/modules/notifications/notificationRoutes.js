@@ -1,13 +1,12 @@
 import { Router } from "express";
-import { registerPushToken } from "../push/pushService.js";
+import { registerPushToken } from "../push/pushTokenService.js";
 import {
   getUnreadCounts,
   listNotifications,
   markNotificationsRead,
 } from "./notificationQueries.js";
 
-export function createNotificationRouter(dependencies) {
-  const { pool, clock, realtime } = dependencies;
+export function createNotificationRouter({ pool, clock, realtime }) {
   const router = Router();
 
   router.get("/me/notifications", async (request, response) => {
@@ -29,7 +28,7 @@ export function createNotificationRouter(dependencies) {
   });
 
   router.put("/me/push-token", async (request, response) => {
-    await registerPushToken(dependencies, { ...request.body, sessionId: request.user.sessionId });
+    await registerPushToken(pool, { ...request.body, sessionId: request.user.sessionId });
     response.status(204).end();
   });
 

@@ -1,11 +1,5 @@
-import { runInTransaction } from "../../db/transaction.js";
 import { enqueueTask } from "../../tasks/enqueueTask.js";
-import {
-  clearPushTokens,
-  listPushDevices,
-  lockPushToken,
-  setPushToken,
-} from "./pushTokenQueries.js";
+import { clearPushTokens, listPushDevices } from "./pushTokenQueries.js";
 
 /**
  * @typedef {object} Push
@@ -23,15 +17,6 @@ import {
  *   `invalidTokens` are rejected permanently; `failedTokens` may succeed on a retry.
  */
 
-/** Moves `token` to `sessionId`, so that the device's previous user receives no more pushes. */
-export function registerPushToken({ pool }, { sessionId, token, platform }) {
-  return runInTransaction(pool, async (client) => {
-    await lockPushToken(client, token);
-    await clearPushTokens(client, [token]);
-    await setPushToken(client, { sessionId, token, platform });
-  });
-}
-
 /** Builds one push for each combination of platform and language in `devices`. */
 function buildPushes(devices, { buildText, data, collapseId }) {
   const pushesByKey = {};
@@ -44,7 +29,7 @@ function buildPushes(devices, { buildText, data, collapseId }) {
 }
 
 /** Returns the users who have a failed token and no delivered one. */
-function getFailedUserIds(devices, { invalidTokens, failedTokens }) {
+function listFailedUserIds(devices, { invalidTokens, failedTokens }) {
   const failedUserIds = new Set();
   const deliveredUserIds = new Set();
   for (const { userId, token } of devices) {
@@ -70,7 +55,7 @@ export async function sendPush({ pool, pushGateway }, { userIds, retryTask, ...c
   const result = await pushGateway.send(buildPushes(devices, content));
   if (result.invalidTokens.length > 0) await clearPushTokens(pool, result.invalidTokens);
 
-  const failedUserIds = getFailedUserIds(devices, result);
+  const failedUserIds = listFailedUserIds(devices, result);
   if (failedUserIds.length === userIds.length) {
     throw new Error(`The push gateway delivered ${content.collapseId} to no device`);
   }

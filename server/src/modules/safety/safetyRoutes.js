@@ -1,6 +1,7 @@
 import { Router } from "express";
+import { createAbuseReport } from "./abuseReportService.js";
 import { deleteBlock, listBlockedUsers } from "./blockQueries.js";
-import { blockUser, createAbuseReport } from "./safetyService.js";
+import { blockUser } from "./blockService.js";
 
 export function createSafetyRouter(dependencies) {
   const { pool } = dependencies;
