@@ -1,8 +1,7 @@
-const HOUR_MS = 60 * 60 * 1000;
-const DAY_MS = 24 * HOUR_MS;
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 // Turkey has no daylight saving time.
-const UTC_OFFSET_MS = 3 * HOUR_MS;
+const UTC_OFFSET_MS = 3 * millisecondsInHour;
 
 /**
  * Returns 00:00 of the Turkey day that contains `date`.
@@ -10,8 +9,8 @@ const UTC_OFFSET_MS = 3 * HOUR_MS;
  * @param {Date | string} date
  */
 export function getStartOfTurkeyDay(date) {
-  const dayIndex = Math.floor((new Date(date).getTime() + UTC_OFFSET_MS) / DAY_MS);
-  return new Date(dayIndex * DAY_MS - UTC_OFFSET_MS);
+  const dayIndex = Math.floor((new Date(date).getTime() + UTC_OFFSET_MS) / millisecondsInDay);
+  return new Date(dayIndex * millisecondsInDay - UTC_OFFSET_MS);
 }
 
 export function isSameTurkeyDay(firstDate, secondDate) {

@@ -1,16 +1,8 @@
 import { isValidIBAN } from "ibantools";
 import { parsePhoneNumberFromString } from "libphonenumber-js";
 import { createFieldError } from "../../http/apiError.js";
+import { normalizeLine } from "../../utils/normalizeLine.js";
 import { assertCity, hasSecondBar } from "../provinces/provinces.js";
-
-/** Also drops invisible formatting characters, which text pasted from Contacts or a PDF has. */
-function normalizeLine(text) {
-  return text
-    .normalize("NFC")
-    .replace(/\p{Cf}/gu, "")
-    .replace(/[\s\p{Cc}]+/gu, " ")
-    .trim();
-}
 
 /** Drops a typed "Av." or "Avukat", because the app adds the title wherever it shows a name. */
 function normalizeFullName(text) {

@@ -1,4 +1,5 @@
 import { find as findTimeZones } from "geo-tz";
+import { normalizeLine } from "../../utils/normalizeLine.js";
 import { foldText } from "./foldText.js";
 
 /**
@@ -18,15 +19,6 @@ import { foldText } from "./foldText.js";
 // Equal to the limit of a job's `venueName`, which a venue fills in.
 const MAX_NAME_LENGTH = 120;
 const DECIMAL_PATTERN = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
-
-function cleanName(name) {
-  if (typeof name !== "string") return "";
-  return name
-    .normalize("NFC")
-    .replace(/[\p{Format}\p{Surrogate}]/gu, "")
-    .replace(/[\s\p{Control}]+/gu, " ")
-    .trim();
-}
 
 /** Parses decimal degrees with a point or a comma. Returns undefined beyond ±`maxDegrees`. */
 function parseDegrees(value, maxDegrees) {
@@ -61,7 +53,7 @@ function findSkipReason(record, venue) {
  * @param {VenueRecord} record
  */
 export function parseVenueRecord(record) {
-  const name = cleanName(record.name);
+  const name = typeof record.name === "string" ? normalizeLine(record.name) : "";
   const venue = {
     record,
     osmId: record.osmId ?? null,
