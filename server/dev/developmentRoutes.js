@@ -5,7 +5,7 @@ import { getRequestLanguage } from "../src/http/authentication.js";
 import { compileValidator } from "../src/http/schemaValidation.js";
 import { insertSession } from "../src/modules/auth/sessionQueries.js";
 import { normalizeEmail } from "../src/modules/auth/signInRules.js";
-import { findOwnProfile, upsertUser } from "../src/modules/users/userQueries.js";
+import { getOwnProfile, upsertUser } from "../src/modules/users/userQueries.js";
 import { SWEEPS } from "../src/tasks/taskRegistry.js";
 import { DEMO_USERS } from "./demo/demoUsers.js";
 
@@ -33,7 +33,7 @@ function listDemoUsers(pool) {
 
 /** Routes for the developer panel and the browser tests. They need no session. */
 export function createDevelopmentRouter(dependencies) {
-  const { pool, clock, mailer } = dependencies;
+  const { pool, clock, mailer, pushGateway } = dependencies;
   const router = Router();
   router.use("/dev", express.json());
 
@@ -46,7 +46,7 @@ export function createDevelopmentRouter(dependencies) {
     const now = clock.now();
     const { id } = await upsertUser(pool, { email, language: getRequestLanguage(request), now });
     const { token } = await insertSession(pool, { userId: id, now });
-    response.json({ token, user: await findOwnProfile(pool, id) });
+    response.json({ token, user: await getOwnProfile(pool, id) });
   });
 
   router.get("/dev/sign-in-code", (request, response) => {
@@ -57,6 +57,10 @@ export function createDevelopmentRouter(dependencies) {
 
   router.get("/dev/mail", (_request, response) => {
     response.json({ items: mailer.messages });
+  });
+
+  router.get("/dev/pushes", (request, response) => {
+    response.json({ items: pushGateway.getPushes(request.query.token) });
   });
 
   router.put("/dev/clock", async (request, response) => {

@@ -14,7 +14,6 @@ import { createFakeMailer } from "./fakeMailer.js";
 import { createFakePushGateway } from "./fakePushGateway.js";
 import { createFakeReceiptValidators } from "./fakeReceiptValidators.js";
 import { createPreviewCors } from "./previewCors.js";
-import { createPushRouter } from "./pushRoutes.js";
 
 const INVALID_CATALOG_NAME = "3D000";
 
@@ -29,11 +28,7 @@ async function connectOrCreateDatabase(config, logger) {
 }
 
 function createMiddleware(dependencies) {
-  return [
-    createPreviewCors(),
-    createDevelopmentRouter(dependencies),
-    createPushRouter(dependencies),
-  ];
+  return [createPreviewCors(), createDevelopmentRouter(dependencies)];
 }
 
 /**

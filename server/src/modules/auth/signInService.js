@@ -4,7 +4,7 @@ import { secondsInDay, secondsInHour } from "date-fns/constants";
 import { createRateLimit } from "../../db/rateLimits.js";
 import { runInTransaction } from "../../db/transaction.js";
 import { ApiError } from "../../http/apiError.js";
-import { findOwnProfile, upsertUser } from "../users/userQueries.js";
+import { getOwnProfile, upsertUser } from "../users/userQueries.js";
 import { insertSession } from "./sessionQueries.js";
 import {
   deleteSignInCode,
@@ -102,7 +102,7 @@ export async function verifySignInCode(dependencies, { email, code, language, ip
 
     const user = await upsertUser(client, { email, language, now });
     const { token } = await insertSession(client, { userId: user.id, now });
-    return { token, user: await findOwnProfile(client, user.id) };
+    return { token, user: await getOwnProfile(client, user.id) };
   });
   if (!session) throw new ApiError("invalid_code");
   return session;

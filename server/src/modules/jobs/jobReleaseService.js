@@ -39,7 +39,7 @@ async function releaseApplicant(client, { job, applicantId, actorId, now }) {
 }
 
 /**
- * Ends the part of a deleted or suspended user in every unfinished job: claimed jobs are completed,
+ * Removes the deleted or suspended `userId` from every unfinished job: claimed jobs are completed,
  * their own jobs are cancelled, and they are unassigned or withdrawn from the others.
  */
 export async function releaseJobsOfUser(client, { userId, now }) {

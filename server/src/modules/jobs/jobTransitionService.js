@@ -7,7 +7,7 @@ import { updateJobStatus } from "./jobQueries.js";
 import { enqueueJobChange } from "./jobRealtime.js";
 import { findActionError, JOB_TRANSITIONS } from "./jobTransitions.js";
 
-/** What the owner and the assignee are told of an action that they did not perform. */
+/** By action: the notification for the owner and the assignee, other than `actorId`. */
 const PARTY_NOTIFICATIONS = {
   apply: { type: "application_received" },
   assign: { type: "job_assigned", sendsMail: true },

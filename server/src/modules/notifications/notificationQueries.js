@@ -7,7 +7,7 @@ import { buildUserSummarySql } from "../users/userFragments.js";
 
 const MAX_UNREAD_COUNT = 100;
 
-// What two users can still cause after a block, except a change of status, which both must learn.
+// A block suppresses these types. A change of status always notifies both parties.
 const BLOCKABLE_TYPES = ["attachment_added", "fee_paid", "fee_received", "review_received"];
 
 /** Returns the ids of the notified users: `userIds` without the deleted and the blocked ones. */

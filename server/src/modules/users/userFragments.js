@@ -2,7 +2,7 @@ import { raw } from "sql-template-tag";
 
 // `alias` is an identifier written in the calling code, never request data.
 
-function listSummaryFields(alias) {
+function buildSummaryFields(alias) {
   return `
     'id', ${alias}.id,
     'fullName', ${alias}.full_name,
@@ -17,14 +17,14 @@ function listSummaryFields(alias) {
 /** The `UserSummary` JSON of the `users` row `alias`; NULL if an outer join found no row. */
 export function buildUserSummarySql(alias) {
   return raw(
-    `CASE WHEN ${alias}.id IS NOT NULL THEN json_build_object(${listSummaryFields(alias)}) END`,
+    `CASE WHEN ${alias}.id IS NOT NULL THEN json_build_object(${buildSummaryFields(alias)}) END`,
   );
 }
 
 /** The `UserProfile` JSON of the `users` row `alias`; NULL if an outer join found no row. */
 export function buildUserProfileSql(alias) {
   return raw(`CASE WHEN ${alias}.id IS NOT NULL THEN json_build_object(
-    ${listSummaryFields(alias)},
+    ${buildSummaryFields(alias)},
     'barRegistryNo', ${alias}.bar_registry_no,
     'homeCity', ${alias}.home_city,
     'givenJobCount', ${alias}.given_job_count,

@@ -5,7 +5,7 @@ import { buildVisibilitySql } from "../safety/visibility.js";
 import { buildUserProfileSql } from "./userFragments.js";
 
 /** Returns the `Me` of `userId`: the public profile and the private fields. */
-export async function findOwnProfile(database, userId) {
+export async function getOwnProfile(database, userId) {
   const { profile, ...privateFields } = await queryRow(
     database,
     sql`

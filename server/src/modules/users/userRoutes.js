@@ -1,17 +1,17 @@
 import { Router } from "express";
 import { normalizeProfile } from "./profileRules.js";
-import { findOwnProfile, getUserDetail, updateProfile } from "./userQueries.js";
+import { getOwnProfile, getUserDetail, updateProfile } from "./userQueries.js";
 
 export function createUserRouter({ pool }) {
   const router = Router();
 
   router.get("/me", async ({ user }, response) => {
-    response.json(await findOwnProfile(pool, user.id));
+    response.json(await getOwnProfile(pool, user.id));
   });
 
   router.put("/me", async ({ user, body }, response) => {
     await updateProfile(pool, user.id, normalizeProfile(body));
-    response.json(await findOwnProfile(pool, user.id));
+    response.json(await getOwnProfile(pool, user.id));
   });
 
   router.get("/users/:id", async ({ user, params }, response) => {
