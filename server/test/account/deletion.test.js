@@ -22,7 +22,7 @@ import { pool, serverUrl } from "../support/testServer.js";
 import { buildProfileInput, createSession, createUser } from "../support/userFactories.js";
 import { buildPurchaseInput } from "./accountFixture.js";
 
-const FORMER_MEMBER = { deleted: true, fullName: null, barCity: null };
+const DELETED_USER = { deleted: true, fullName: null, barCity: null };
 
 describe("sessions", () => {
   test("revokes the session on every device", async () => {
@@ -99,17 +99,32 @@ describe("the other party", () => {
     await owner.delete("/me");
 
     expect(await fetchAllPages(assignee, "/me/jobs")).toMatchObject([{ id: job.id }]);
-    expect(await fetchJob(assignee, job)).toMatchObject({ owner: FORMER_MEMBER });
   });
 
-  test("keeps the review, by a former member, and the rating", async () => {
+  test("sees the job's owner anonymized", async () => {
+    const { owner, assignee, job } = await createCompletedJob();
+
+    await owner.delete("/me");
+
+    expect(await fetchJob(assignee, job)).toMatchObject({ owner: DELETED_USER });
+  });
+
+  test("keeps the review, with its author anonymized", async () => {
     const { owner, assignee, job } = await createCompletedJob();
     await owner.post(`/jobs/${job.id}/rate`, { stars: 4, comment: "Careful work." });
 
     await owner.delete("/me");
 
     const reviews = await fetchAllPages(assignee, `/users/${assignee.id}/reviews`);
-    expect(reviews).toMatchObject([{ comment: "Careful work.", author: FORMER_MEMBER }]);
+    expect(reviews).toMatchObject([{ comment: "Careful work.", author: DELETED_USER }]);
+  });
+
+  test("keeps the rating", async () => {
+    const { owner, assignee, job } = await createCompletedJob();
+    await owner.post(`/jobs/${job.id}/rate`, { stars: 4 });
+
+    await owner.delete("/me");
+
     expect((await assignee.get("/me")).body).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
   });
 
@@ -122,16 +137,23 @@ describe("the other party", () => {
     expect((await owner.get(`/attachments/${record.id}/content`)).status).toBe(200);
   });
 
-  test("keeps the thread, read-only", async () => {
+  test("gets a read-only thread", async () => {
     const { owner, applicant, thread } = await createJobThread();
-    await createMessage(applicant, thread, "I can attend.");
 
     await applicant.delete("/me");
 
     expect(await fetchThread(owner, thread)).toMatchObject({
       isReadOnly: true,
-      counterpart: FORMER_MEMBER,
+      counterpart: DELETED_USER,
     });
+  });
+
+  test("keeps the user's messages", async () => {
+    const { owner, applicant, thread } = await createJobThread();
+    await createMessage(applicant, thread, "I can attend.");
+
+    await applicant.delete("/me");
+
     expect(await fetchMessages(owner, thread)).toMatchObject([{ text: "I can attend." }]);
   });
 });

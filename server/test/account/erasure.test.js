@@ -63,22 +63,22 @@ test("erases the user's notes, case details, files, application messages and pus
   expect(await findTablesContaining(["PrivateToUser"])).toEqual(["abuse_reports", "messages"]);
 });
 
-test("erases nothing of the colleague", async () => {
+test("erases nothing of the counterpart", async () => {
   const { user } = await createActiveUsers();
-  const tableNames = await findTablesContaining(["PrivateToColleague"]);
+  const tableNames = await findTablesContaining(["PrivateToCounterpart"]);
 
   await user.delete("/me");
 
-  expect(await findTablesContaining(["PrivateToColleague"])).toEqual(tableNames);
+  expect(await findTablesContaining(["PrivateToCounterpart"])).toEqual(tableNames);
 });
 
 test("sends no queued mail to or about the user", async () => {
-  const { user, colleague } = await createActiveUsers();
+  const { user, counterpart } = await createActiveUsers();
   await user.delete("/me");
   mailer.messages.length = 0;
 
   await runPendingTasks();
 
-  expect(new Set(mailer.messages.map(({ to }) => to))).toEqual(new Set([colleague.email]));
+  expect(new Set(mailer.messages.map(({ to }) => to))).toEqual(new Set([counterpart.email]));
   expect(JSON.stringify(mailer.messages)).not.toContain(user.fullName);
 });

@@ -6,10 +6,10 @@ import { createVenue, startPresence } from "../support/venueFactories.js";
 import { createActiveUsers, PERSONAL_FIELDS } from "./accountFixture.js";
 
 let user;
-let colleague;
+let counterpart;
 
 beforeAll(async () => {
-  ({ user, colleague } = await createActiveUsers());
+  ({ user, counterpart } = await createActiveUsers());
 });
 
 test("contains every personal field", async () => {
@@ -60,7 +60,7 @@ test("has rows in every section for a user of every feature", async () => {
 test("contains nothing that is private to another user", async () => {
   const privateValues = [...Object.values(PERSONAL_FIELDS), "PrivateToUser"];
 
-  const { text } = await colleague.get("/me/export").expect(200);
+  const { text } = await counterpart.get("/me/export").expect(200);
 
   expect(privateValues.filter((value) => text.includes(value))).toEqual([]);
 });

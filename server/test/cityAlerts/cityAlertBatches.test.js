@@ -44,13 +44,20 @@ test("POST /jobs queues one task for all followers", async () => {
   expect(rows).toEqual([{ name: "fanOutCityAlerts" }]);
 });
 
-test("sends each token once, in batches of 500", async () => {
+test("sends batches of 500 tokens", async () => {
   const send = vi.spyOn(pushGateway, "send");
   await createOpenJob();
 
   await runPendingTasks();
 
   expect(send.mock.calls.map(([[push]]) => push.tokens.length).sort()).toEqual([200, 500, 500]);
+});
+
+test("sends each token once", async () => {
+  await createOpenJob();
+
+  await runPendingTasks();
+
   expect(getDistinctPushCounts()).toEqual([1]);
 });
 

@@ -42,13 +42,18 @@ describe("notifications", () => {
     expect(await fetchNotificationTypes(owner)).toEqual(["application_received"]);
   });
 
-  test("an assignment tells each applicant the outcome", async () => {
+  test("an assignment notifies the assignee", async () => {
+    const { assignee } = await createAssignedJob();
+
+    expect(await fetchNotificationTypes(assignee)).toEqual(["job_assigned"]);
+  });
+
+  test("an assignment notifies the rejected applicants", async () => {
     const { owner, job, applicants } = await createJobWithApplications();
     const assignee = await createUser();
 
     await assignUser({ owner, assignee, job });
 
-    expect(await fetchNotificationTypes(assignee)).toEqual(["job_assigned"]);
     expect(await fetchNotificationTypes(applicants[0])).toEqual(["application_rejected"]);
   });
 

@@ -40,8 +40,8 @@ test.each(["ios", "android"])(
 );
 
 describe("an operator's grant", () => {
-  test("entitles only the named user", async () => {
-    const [user, otherUser] = await createUsers(2);
+  test("entitles the user until expires_at", async () => {
+    const user = await createUser();
 
     await grantEntitlement(user, "cityAlerts", { days: 2 });
 
@@ -50,6 +50,13 @@ describe("an operator's grant", () => {
       expiresAt: "2030-03-06T06:00:00.000Z",
       source: "operator",
     });
+  });
+
+  test("entitles no other user", async () => {
+    const [user, otherUser] = await createUsers(2);
+
+    await grantEntitlement(user, "cityAlerts");
+
     expect((await fetchEntitlements(otherUser)).cityAlerts).toEqual(INACTIVE);
   });
 
