@@ -50,6 +50,17 @@ describe("reports", () => {
     ]);
   });
 
+  test("lists a reported job with its venue name", async () => {
+    await resetDatabase();
+    const { job } = await createOpenJob({ venueName: "Yılmaz Ltd." });
+    const reporter = await createUser();
+    await reporter.post("/abuse-reports", { targetType: "job", targetId: job.id, reason: "other" });
+
+    const rows = await runDocumentedSql("List open reports");
+
+    expect(rows).toMatchObject([{ content: expect.stringContaining("Yılmaz Ltd.") }]);
+  });
+
   test("omits a resolved report", async () => {
     const { targetId } = await createMessageReport();
 
@@ -73,20 +84,35 @@ describe("reports", () => {
 
     expect(await fetchJob(owner, job)).toMatchObject({ title: "[Kaldırıldı]", description: "" });
   });
+});
 
-  test("hiding a review removes it from the list and the average", async () => {
+describe("hiding a one-star review", () => {
+  /** Returns a user with a visible five-star review and a hidden one-star review. */
+  async function createUserWithHiddenReview() {
     const assignee = await createUser();
     const reviews = [];
     for (const stars of [5, 1]) {
       const { owner, job } = await createCompletedJob({ assignee });
       reviews.push((await owner.post(`/jobs/${job.id}/rate`, { stars })).body);
     }
-
     await runDocumentedSql("Hide a review", { target_id: reviews[1].id });
+    return assignee;
+  }
 
-    const list = await assignee.get(`/users/${assignee.id}/reviews`);
-    expect(list.body.items).toMatchObject([{ stars: 5 }]);
-    expect((await assignee.get("/me")).body).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
+  test("removes it from the list", async () => {
+    const user = await createUserWithHiddenReview();
+
+    const response = await user.get(`/users/${user.id}/reviews`);
+
+    expect(response.body.items).toMatchObject([{ stars: 5 }]);
+  });
+
+  test("removes it from the average", async () => {
+    const user = await createUserWithHiddenReview();
+
+    const response = await user.get("/me");
+
+    expect(response.body).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
   });
 });
 
