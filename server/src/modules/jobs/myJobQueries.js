@@ -8,6 +8,7 @@ import { APPLICANT_COUNT_SQL, buildJobSummaryColumnsSql } from "./jobFragments.j
 const SECTIONS = ["needs_action", "upcoming", "past"];
 
 // An expired or unrated job prompts for this long, and then moves to the `past` section.
+// The owner's job also moves there this long after `start_at` if it is still `assigned`.
 const PROMPT_HOURS = 14 * 24;
 
 function buildRelatedJobsSql(userId) {
@@ -59,7 +60,8 @@ function buildSectionSql(now) {
       WHEN jobs.next_action IS NOT NULL THEN 'needs_action'
       WHEN jobs.closed_at IS NOT NULL
         OR jobs.application_status IN ('rejected', 'withdrawn')
-        OR (jobs.status = 'open' AND jobs.expires_at <= ${now}) THEN 'past'
+        OR (jobs.status = 'open' AND jobs.expires_at <= ${now})
+        OR (jobs.status = 'assigned' AND jobs.start_at <= ${subHours(now, PROMPT_HOURS)}) THEN 'past'
       ELSE 'upcoming'
     END`;
 }
