@@ -7,7 +7,7 @@ import { saveCaseDetails } from "../../src/modules/handover/caseDetailsService.j
 import { markPayment } from "../../src/modules/handover/feeService.js";
 import { applyToJob } from "../../src/modules/jobs/applicationService.js";
 import { performJobAction } from "../../src/modules/jobs/jobActionService.js";
-import { createJob } from "../../src/modules/jobs/jobService.js";
+import { createJob } from "../../src/modules/jobs/jobCreationService.js";
 import { rateJob } from "../../src/modules/reviews/reviewService.js";
 import { getStartOfTurkeyDay } from "../../src/utils/turkeyTime.js";
 import { DEMO_COMPLETED_JOBS, DEMO_JOBS, DEMO_OPEN_JOBS } from "./demoJobPostings.js";

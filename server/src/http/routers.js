@@ -4,6 +4,7 @@ import { createCalendarRouter } from "../modules/calendar/calendarRoutes.js";
 import { createCityAlertRouter } from "../modules/cityAlerts/cityAlertRoutes.js";
 import { createAttachmentRouter } from "../modules/handover/attachmentRoutes.js";
 import { createCaseDetailsRouter } from "../modules/handover/caseDetailsRoutes.js";
+import { createCertificateRouter } from "../modules/handover/certificateRoutes.js";
 import { createFeeRouter } from "../modules/handover/feeRoutes.js";
 import { createJobActionRouter } from "../modules/jobs/jobActionRoutes.js";
 import { createJobRouter } from "../modules/jobs/jobRoutes.js";
@@ -12,6 +13,7 @@ import { createMessageRouter } from "../modules/messages/messageRoutes.js";
 import { createNotificationRouter } from "../modules/notifications/notificationRoutes.js";
 import { createPresenceRouter } from "../modules/presence/presenceRoutes.js";
 import { createProvinceRouter } from "../modules/provinces/provinceRoutes.js";
+import { createPushTokenRouter } from "../modules/push/pushRoutes.js";
 import { createReviewRouter } from "../modules/reviews/reviewRoutes.js";
 import { createSafetyRouter } from "../modules/safety/safetyRoutes.js";
 import { createUserRouter } from "../modules/users/userRoutes.js";
@@ -28,10 +30,12 @@ export const ROUTER_FACTORIES = [
   createVenueRouter,
   createPresenceRouter,
   createUserRouter,
+  createPushTokenRouter,
   createMembershipRouter,
   createCityAlertRouter,
   createReviewRouter,
   createCaseDetailsRouter,
+  createCertificateRouter,
   createAttachmentRouter,
   createFeeRouter,
   createSafetyRouter,

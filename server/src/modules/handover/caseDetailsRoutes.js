@@ -3,7 +3,6 @@ import { assertJobRole, getJobState } from "../jobs/jobDetail.js";
 import { getJobTarget } from "../jobs/jobTarget.js";
 import { getCaseDetails } from "./caseDetailsQueries.js";
 import { saveCaseDetails } from "./caseDetailsService.js";
-import { saveCertificateFiling } from "./certificateService.js";
 
 export function createCaseDetailsRouter({ pool, clock }) {
   const router = Router();
@@ -16,10 +15,6 @@ export function createCaseDetailsRouter({ pool, clock }) {
 
   router.put("/jobs/:id/case-details", async (request, response) => {
     response.json(await saveCaseDetails(pool, getJobTarget(request, clock), request.body));
-  });
-
-  router.put("/jobs/:id/certificate", async (request, response) => {
-    response.json(await saveCertificateFiling(pool, getJobTarget(request, clock), request.body));
   });
 
   return router;

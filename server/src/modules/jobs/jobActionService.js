@@ -9,7 +9,7 @@ import {
   unassignJob,
 } from "./assignmentService.js";
 import { getJobDetail } from "./jobDetail.js";
-import { editJob } from "./jobService.js";
+import { editJob } from "./jobEditService.js";
 import { applyJobTransition, lockJobForAction } from "./jobTransitionService.js";
 
 /** `apply` and `rate` are not listed: they create a resource of their own and return that. */

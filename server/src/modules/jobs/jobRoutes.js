@@ -4,7 +4,7 @@ import { assertCity, assertDistrict } from "../provinces/provinces.js";
 import { listApplicants } from "./applicationQueries.js";
 import { assertJobRole, getJobDetail, getJobState } from "./jobDetail.js";
 import { listJobEvents } from "./jobEventQueries.js";
-import { createJob } from "./jobService.js";
+import { createJob } from "./jobCreationService.js";
 import { getJobTarget } from "./jobTarget.js";
 import { listMyJobs } from "./myJobQueries.js";
 import { listOpenJobs } from "./openJobQueries.js";

@@ -3,7 +3,7 @@ import { queryRow, queryRows } from "../../db/query.js";
 import { createPage, decodeCursor } from "../../http/pagination.js";
 import { buildVisibilitySql } from "../safety/visibility.js";
 
-const MESSAGE_COLUMNS = sql`
+const MESSAGE_COLUMNS_SQL = sql`
   id, thread_id AS "threadId", sender_id AS "senderId", client_message_id AS "clientMessageId",
   sequence, text, sent_at AS "sentAt"`;
 
@@ -13,7 +13,7 @@ export async function listMessages(database, { threadId, cursor, limit }) {
   const messages = await queryRows(
     database,
     sql`
-      SELECT ${MESSAGE_COLUMNS} FROM messages
+      SELECT ${MESSAGE_COLUMNS_SQL} FROM messages
       WHERE thread_id = ${threadId} ${cursor ? sql`AND sequence < ${lastSequence}` : empty}
       ORDER BY sequence DESC
       LIMIT ${limit + 1}`,
@@ -28,7 +28,7 @@ export function listLastMessages(database, threads) {
   return queryRows(
     database,
     sql`
-      SELECT ${MESSAGE_COLUMNS}
+      SELECT ${MESSAGE_COLUMNS_SQL}
       FROM unnest(${threadIds}::uuid[], ${sequences}::integer[]) AS last (thread_id, sequence)
       JOIN messages USING (thread_id, sequence)`,
   );
@@ -38,7 +38,7 @@ export function findMessageByClientId(database, { threadId, senderId, clientMess
   return queryRow(
     database,
     sql`
-      SELECT ${MESSAGE_COLUMNS} FROM messages
+      SELECT ${MESSAGE_COLUMNS_SQL} FROM messages
       WHERE thread_id = ${threadId} AND sender_id = ${senderId}
         AND client_message_id = ${clientMessageId}`,
   );
@@ -53,7 +53,7 @@ export function insertMessage(
     sql`
       INSERT INTO messages (thread_id, sequence, sender_id, client_message_id, text, sent_at)
       VALUES (${threadId}, ${sequence}, ${senderId}, ${clientMessageId}, ${text}, ${now})
-      RETURNING ${MESSAGE_COLUMNS}`,
+      RETURNING ${MESSAGE_COLUMNS_SQL}`,
   );
 }
 

@@ -1,5 +1,4 @@
 import { Router } from "express";
-import { registerPushToken } from "../push/pushTokenService.js";
 import {
   getUnreadCounts,
   listNotifications,
@@ -25,11 +24,6 @@ export function createNotificationRouter({ pool, clock, realtime }) {
 
   router.get("/me/unread-counts", async (request, response) => {
     response.json(await getUnreadCounts(pool, request.user.id));
-  });
-
-  router.put("/me/push-token", async (request, response) => {
-    await registerPushToken(pool, { ...request.body, sessionId: request.user.sessionId });
-    response.status(204).end();
   });
 
   return router;

@@ -4,7 +4,7 @@ import { createPage, decodeCursor } from "../../http/pagination.js";
 import { buildHiddenUserIdsSql } from "../safety/visibility.js";
 import { buildUserSummarySql } from "../users/userFragments.js";
 
-const PRESENCE_COLUMNS = sql`
+const PRESENCE_COLUMNS_SQL = sql`
   user_id AS "userId", venue_id AS "venueId", lat, lng, expires_at AS "expiresAt",
   (SELECT name FROM venues WHERE id = venue_id) AS "venueName"`;
 
@@ -38,7 +38,7 @@ export async function listVenuePresences(database, { venueId, viewerId, now, cur
 export function findActivePresence(database, { userId, now }) {
   return queryRow(
     database,
-    sql`SELECT ${PRESENCE_COLUMNS} FROM presences WHERE user_id = ${userId} AND expires_at > ${now}`,
+    sql`SELECT ${PRESENCE_COLUMNS_SQL} FROM presences WHERE user_id = ${userId} AND expires_at > ${now}`,
   );
 }
 
@@ -52,7 +52,7 @@ export function upsertPresence(database, { userId, sessionId, venue, expiresAt }
       ON CONFLICT (user_id) DO UPDATE SET
         session_id = excluded.session_id, venue_id = excluded.venue_id,
         lat = excluded.lat, lng = excluded.lng, expires_at = excluded.expires_at
-      RETURNING ${PRESENCE_COLUMNS}`,
+      RETURNING ${PRESENCE_COLUMNS_SQL}`,
   );
 }
 
