@@ -2,7 +2,6 @@
 const TRANSFORMED_PACKAGES = [
   "@?react-native",
   "@?expo",
-  "@gorhom",
   "@react-navigation",
   "@reduxjs",
   "@rnmapbox",
@@ -20,7 +19,6 @@ const sharedOptions = {
   moduleNameMapper: {
     "\\.css$": "<rootDir>/test/support/cssStub.js",
     "^@/(.*)$": "<rootDir>/src/$1",
-    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
