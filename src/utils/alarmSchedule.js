@@ -19,9 +19,8 @@ export function getAlarmTime({ startAt }, minutesBefore) {
 
 /** Returns whether an alarm `minutesBefore` the start of `item` has yet to ring. */
 export function isAlarmPending(item, minutesBefore, now) {
-  return (
-    item.state === "active" && minutesBefore !== null && getAlarmTime(item, minutesBefore) > now
-  );
+  const isOutstanding = item.state === "active" && item.status !== "completed";
+  return isOutstanding && minutesBefore !== null && getAlarmTime(item, minutesBefore) > now;
 }
 
 /** Returns "30 minutes", "2 hours" or, where units are mixed, the shorter "1 h 30 min". */

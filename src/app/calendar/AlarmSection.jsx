@@ -20,6 +20,7 @@ const MAX_ALARM_COUNT = CALENDAR_ITEM_LIMITS.alarms.maxItems;
 /** Returns why no alarm can be added to `item`, or null if one can. */
 function getUnavailableReason(item, alarmCount, now) {
   if (item.state !== "active") return item.state;
+  if (item.status === "completed") return "completed";
   if (new Date(item.startAt) <= now) return "started";
   return alarmCount >= MAX_ALARM_COUNT ? "limitReached" : null;
 }

@@ -52,6 +52,14 @@ test.each([
   expect(notification.body).toBe(expectedBody);
 });
 
+test("a job that was completed before its start has no alarm", () => {
+  expect(computeFireTimes({ status: "completed", alarmOffsets: [30] })).toEqual([]);
+});
+
+test("a job that is marked done but not confirmed keeps its alarms", () => {
+  expect(computeFireTimes({ status: "done_claimed", alarmOffsets: [30] })).toEqual(["09:30"]);
+});
+
 test("the default reminder rings in addition to five alarms", () => {
   const fireTimes = computeFireTimes(
     { alarmOffsets: [5, 10, 15, 30, 120] },
