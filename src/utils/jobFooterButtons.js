@@ -9,14 +9,15 @@ const PRIMARY_ACTIONS = [
   "message",
 ];
 const SECONDARY_ACTIONS = ["mark-done", "reject-completion", "withdraw", "postAgain"];
-/** The server still allows these after "Not done", when the assignee has already attended. */
+/** The server still allows these after "Not done", even if the assignee has already attended. */
 const ATTENDANCE_ACTIONS = ["acknowledge", "check-in"];
 
 /** Adds the actions that only open another screen to those that the server allows. */
 function getAvailableActions({ allowedActions, assignment, role, status }) {
   const isOver = status === "completed" || status === "cancelled";
+  const hasAttended = Boolean(assignment?.report) && !assignment.report.isEarly;
   return [
-    ...allowedActions.filter((name) => !assignment?.report || !ATTENDANCE_ACTIONS.includes(name)),
+    ...allowedActions.filter((name) => !hasAttended || !ATTENDANCE_ACTIONS.includes(name)),
     ...(role === "applicant" ? ["message"] : []),
     ...(role === "owner" && isOver ? ["postAgain"] : []),
   ];

@@ -50,3 +50,14 @@ test("offers only Mark done to an assignee whose claim was rejected", () => {
 
   expect(getFooterButtons(job)).toEqual([{ name: "mark-done", variant: "primary" }]);
 });
+
+test("asks for the acknowledgement when a claim made before the start was rejected", () => {
+  const job = {
+    role: "assignee",
+    status: "assigned",
+    assignment: { report: { isEarly: true } },
+    allowedActions: ["acknowledge", "mark-done"],
+  };
+
+  expect(getFooterButtons(job)).toContainEqual({ name: "acknowledge", variant: "primary" });
+});
