@@ -29,11 +29,12 @@ export function useCompletionReportForm(job, onSubmit) {
     validationSchema: createReportSchema({ t, clock, formatMoney }),
     onSubmit,
   });
-  const { values } = formik;
+  const { values, dirty } = formik;
 
   useEffect(() => {
-    store.dispatch(reportDraftChanged({ jobId, values }));
-  }, [store, jobId, values]);
+    const hasDraft = selectReportDraft(store.getState(), jobId) !== undefined;
+    if (dirty || hasDraft) store.dispatch(reportDraftChanged({ jobId, values }));
+  }, [store, jobId, values, dirty]);
 
   return formik;
 }
