@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import CalendarItemLink from "@/app/calendar/CalendarItemLink";
 import AssignmentSections from "@/app/handover/AssignmentSections";
+import ReportSections from "@/app/handover/ReportSections";
 import ApplicantSection from "@/app/jobs/ApplicantSection";
 import JobVenueRow from "@/app/jobs/JobVenueRow";
 import Card from "@/components/common/Card";
 import ListRow from "@/components/common/ListRow";
 import SectionHeader from "@/components/common/SectionHeader";
+import EndedAssignmentNotice from "@/components/handover/EndedAssignmentNotice";
 import JobDescriptionCard from "@/components/jobs/JobDescriptionCard";
 import JobOwnerCard from "@/components/jobs/JobOwnerCard";
 import JobStatusNotice from "@/components/jobs/JobStatusNotice";
@@ -70,17 +72,20 @@ function PostedJobSections({ job }) {
   const navigation = useNavigation();
   const isOwner = job.role === "owner";
   const isOwnOpenJob = isOwner && job.status === "open";
+  const hasApplicants = isOwnOpenJob && job.applicantCount > 0;
 
   return (
     <>
-      {job.assignment && <AssignmentSections job={job} />}
-      {isOwnOpenJob && !job.isExpired && <OpenJobProgress job={job} />}
-      {isOwnOpenJob && job.applicantCount > 0 && (
-        <>
-          <ApplicantSection job={job} />
-          <SectionHeader title={t("jobs.detail.details")} className="mt-1" />
-        </>
+      {job.assignment && (
+        <EndedAssignmentNotice
+          job={job}
+          onOpenHistory={() => navigation.navigate("JobHistory", { jobId: job.id })}
+        />
       )}
+      {isOwnOpenJob && !job.isExpired && <OpenJobProgress job={job} />}
+      {hasApplicants && <ApplicantSection job={job} />}
+      <ReportSections job={job} />
+      {hasApplicants && <SectionHeader title={t("jobs.detail.details")} className="mt-1" />}
       {job.myApplication && job.status !== "cancelled" && <MyApplicationCard job={job} />}
       <Card variant="list">
         <JobTimeRow job={job} />
