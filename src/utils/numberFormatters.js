@@ -26,8 +26,8 @@ export function createNumberFormatters({ language }) {
 
   function formatDistance(meters) {
     return Math.round(meters) < METERS_PER_KILOMETER
-      ? `${Math.round(meters)} m`
-      : `${formatOneDecimal(meters / METERS_PER_KILOMETER)} km`;
+      ? `${Math.round(meters)}\u00a0m`
+      : `${formatOneDecimal(meters / METERS_PER_KILOMETER)}\u00a0km`;
   }
 
   function formatFileSize(byteCount) {

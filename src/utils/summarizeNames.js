@@ -4,5 +4,5 @@ const MAX_LISTED_NAMES = 2;
 export function summarizeNames(names) {
   const listedNames = names.slice(0, MAX_LISTED_NAMES).join(", ");
   const remainingCount = names.length - MAX_LISTED_NAMES;
-  return remainingCount > 0 ? `${listedNames} +${remainingCount}` : listedNames;
+  return remainingCount > 0 ? `${listedNames}\u00a0+${remainingCount}` : listedNames;
 }

@@ -47,13 +47,13 @@ test.each([
 });
 
 test.each([
-  ["13:00", "13:00'e kadar"],
-  ["16:00", "16:00'ya kadar"],
-  ["20:00", "20:00'ye kadar"],
-  ["00:00", "00:00'a kadar"],
-  ["12:30", "12:30'a kadar"],
-  ["09:50", "09:50'ye kadar"],
-  ["10:47", "10:47'ye kadar"],
+  ["13:00", "13:00’e kadar"],
+  ["16:00", "16:00’ya kadar"],
+  ["20:00", "20:00’ye kadar"],
+  ["00:00", "00:00’a kadar"],
+  ["12:30", "12:30’a kadar"],
+  ["09:50", "09:50’ye kadar"],
+  ["10:47", "10:47’ye kadar"],
 ])("Turkish inflects the time %s as %p", (time, expected) => {
   expect(i18n.t("map.venue.until", { lng: "tr", time })).toBe(expected);
 });

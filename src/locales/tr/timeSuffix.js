@@ -22,5 +22,5 @@ export function addDativeSuffix(time) {
   const [hours, minutes] = time.split(":").map(Number);
   const lastNumber = minutes || hours;
 
-  return `${time}'${DATIVE_SUFFIXES[lastNumber % 10 || lastNumber]}`;
+  return `${time}’${DATIVE_SUFFIXES[lastNumber % 10 || lastNumber]}`;
 }
