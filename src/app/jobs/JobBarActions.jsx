@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { useShareJob } from "@/app/handover/useShareJob";
+import { useShareJob } from "@/app/jobs/useShareJob";
 import { useSafetyActions } from "@/app/safety/useSafetyActions";
 import IconButton from "@/components/common/IconButton";
 import MenuSheet from "@/components/common/MenuSheet";

@@ -44,6 +44,7 @@ export default function JobDetail({ job, onRefresh }) {
       <AppBar
         title={t("jobs.detail.title")}
         onBack={navigation.goBack}
+        hasTwoActions
         actions={
           <JobBarActions
             job={job}

@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import AppText from "@/components/common/AppText";
 import Card from "@/components/common/Card";
 import JobTypeTile from "@/components/common/JobTypeTile";
-import RowLayout from "@/components/common/RowLayout";
+import ListRow from "@/components/common/ListRow";
 import { useFormatters } from "@/hooks/useFormatters";
 
 export default function JobLinkCard({ item, onPress }) {
@@ -17,17 +15,13 @@ export default function JobLinkCard({ item, onPress }) {
 
   return (
     <Card variant="list">
-      <RowLayout label={`${item.title}, ${subtitle}`} onPress={onPress}>
-        <JobTypeTile type={item.type} />
-        <View className="flex-1">
-          <AppText weight="medium" numberOfLines={2}>
-            {item.title}
-          </AppText>
-          <AppText variant="caption" numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        </View>
-      </RowLayout>
+      <ListRow
+        leading={<JobTypeTile type={item.type} />}
+        title={item.title}
+        subtitle={subtitle}
+        numberOfLines={2}
+        onPress={onPress}
+      />
     </Card>
   );
 }

@@ -34,9 +34,9 @@ function LargeTitleRow({ title, titleContent, navigationButton, actions }) {
   );
 }
 
-function CompactTitleRow({ title, titleContent, navigationButton, actions }) {
+function CompactTitleRow({ title, titleContent, navigationButton, actions, hasTwoActions }) {
   // Side slots of equal width keep a plain title centred.
-  const sideClassName = `flex-row items-center ${actions && !titleContent ? "min-w-[88px]" : "min-w-11"}`;
+  const sideClassName = `flex-row items-center ${hasTwoActions ? "min-w-[88px]" : "min-w-11"}`;
 
   return (
     <View className="min-h-[52px] flex-row items-center px-1.5">
@@ -62,6 +62,7 @@ export default function AppBar({
   onBack,
   onClose,
   actions,
+  hasTwoActions = false,
   offlineMessage,
   children,
 }) {
@@ -81,6 +82,7 @@ export default function AppBar({
           titleContent={titleContent}
           navigationButton={<NavigationButton onBack={onBack} onClose={onClose} />}
           actions={actions}
+          hasTwoActions={hasTwoActions}
         />
         {hasHeroContent ? <View className="gap-3 px-4 pb-3.5">{children}</View> : null}
       </NavigationBarSurface>

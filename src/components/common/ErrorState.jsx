@@ -4,7 +4,7 @@ import EmptyState from "@/components/common/EmptyState";
 import { useIsOffline } from "@/contexts/OfflineContext";
 import { getErrorMessage } from "@/utils/errorMessages";
 
-export default function ErrorState({ error, onRetry, className }) {
+export default function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
 
@@ -15,7 +15,6 @@ export default function ErrorState({ error, onRetry, className }) {
       message={getErrorMessage(error, t)}
       actionLabel={t("common.actions.retry")}
       onAction={onRetry}
-      className={className}
     />
   );
 }

@@ -5,17 +5,12 @@ import Icon from "@/components/common/Icon";
 import { useVoiceOverAnnouncement } from "@/hooks/useVoiceOverAnnouncement";
 
 /** Renders nothing without a `message`. */
-export default function FieldError({ message, className = "" }) {
+export default function FieldError({ message }) {
   useVoiceOverAnnouncement(message);
 
   if (!message) return null;
   return (
-    <View
-      accessible
-      role="alert"
-      aria-live="polite"
-      className={`flex-row items-start gap-1.5 ${className}`}
-    >
+    <View accessible role="alert" aria-live="polite" className="flex-row items-start gap-1.5">
       <View className="pt-px">
         <Icon name="alert-circle" size={15} color="accent" />
       </View>

@@ -9,13 +9,19 @@ export default function ListRow({
   icon,
   tone,
   leading,
+  numberOfLines,
   isDestructive = false,
   ...layoutProps
 }) {
   return (
     <RowLayout label={subtitle ? `${title}, ${subtitle}` : title} {...layoutProps}>
       {icon ? <IconTile icon={icon} tone={isDestructive ? "accent" : tone} /> : leading}
-      <RowText title={title} subtitle={subtitle} color={isDestructive ? "accent" : undefined} />
+      <RowText
+        title={title}
+        subtitle={subtitle}
+        numberOfLines={numberOfLines}
+        color={isDestructive ? "accent" : undefined}
+      />
     </RowLayout>
   );
 }

@@ -2,6 +2,8 @@ import { Image } from "react-native";
 
 const logoImage = require("../../../assets/images/logo.png");
 
-export default function Logo({ size = 56 }) {
-  return <Image source={logoImage} style={{ width: size, height: size }} aria-hidden />;
+const LOGO_SIZE = 56;
+
+export default function Logo() {
+  return <Image source={logoImage} style={{ width: LOGO_SIZE, height: LOGO_SIZE }} aria-hidden />;
 }

@@ -35,9 +35,9 @@ function RatingValue({ user }) {
 }
 
 /** The average rating and review count of `user`, then `suffix`. A deleted user has no rating. */
-export default function RatingSummary({ user, suffix, className = "" }) {
+export default function RatingSummary({ user, suffix }) {
   return (
-    <View className={`flex-row flex-wrap items-center gap-x-2.5 ${className}`}>
+    <View className="flex-row flex-wrap items-center gap-x-2.5">
       {isDeletedUser(user) ? null : <RatingValue user={user} />}
       {suffix ? (
         <AppText variant="caption" className="shrink">

@@ -2,6 +2,6 @@ import { View } from "react-native";
 
 const VARIANTS = { background: "bg-background", surface: "bg-surface" };
 
-export default function Screen({ variant = "background", className = "", children }) {
-  return <View className={`flex-1 ${VARIANTS[variant]} ${className}`}>{children}</View>;
+export default function Screen({ variant = "background", children }) {
+  return <View className={`flex-1 ${VARIANTS[variant]}`}>{children}</View>;
 }

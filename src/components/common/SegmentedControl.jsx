@@ -10,14 +10,7 @@ const VARIANTS = {
 };
 
 /** Equal segments that fill their container. The `compact` variant is as wide as its labels. */
-export default function SegmentedControl({
-  options,
-  value,
-  onChange,
-  label,
-  variant = "full",
-  className = "",
-}) {
+export default function SegmentedControl({ options, value, onChange, label, variant = "full" }) {
   const { haptics } = useServices();
   const { segmentClassName, labelClassName } = VARIANTS[variant];
 
@@ -27,11 +20,7 @@ export default function SegmentedControl({
   }
 
   return (
-    <View
-      role="tablist"
-      aria-label={label}
-      className={`flex-row rounded-full bg-surface-muted ${className}`}
-    >
+    <View role="tablist" aria-label={label} className="flex-row rounded-full bg-surface-muted">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

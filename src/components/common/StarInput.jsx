@@ -5,7 +5,7 @@ import Icon from "@/components/common/Icon";
 import { useServices } from "@/contexts/ServicesContext";
 import { STAR_VALUES } from "@/utils/starValues";
 
-export default function StarInput({ value, onChange, label, className = "" }) {
+export default function StarInput({ value, onChange, label }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
 
@@ -15,7 +15,7 @@ export default function StarInput({ value, onChange, label, className = "" }) {
   }
 
   return (
-    <View role="radiogroup" aria-label={label} className={`flex-row justify-center ${className}`}>
+    <View role="radiogroup" aria-label={label} className="flex-row justify-center">
       {STAR_VALUES.map((starValue) => (
         <Pressable
           key={starValue}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Icon from "@/components/common/Icon";
 import { STAR_VALUES } from "@/utils/starValues";
 
-export default function Stars({ value, size = 15, className = "" }) {
+export default function Stars({ value, size = 15 }) {
   const { t } = useTranslation();
 
   return (
@@ -12,7 +12,7 @@ export default function Stars({ value, size = 15, className = "" }) {
       accessible
       role="img"
       aria-label={t("common.stars", { count: value })}
-      className={`flex-row gap-px ${className}`}
+      className="flex-row gap-px"
     >
       {STAR_VALUES.map((starValue) => (
         <Icon

@@ -5,7 +5,7 @@ import FieldRow from "@/components/common/FieldRow";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import SectionHeader from "@/components/common/SectionHeader";
 import TextField from "@/components/common/TextField";
-import { useFocusOrder } from "@/components/handover/useFocusOrder";
+import { useFocusOrder } from "@/hooks/useFocusOrder";
 import { useFormatters } from "@/hooks/useFormatters";
 import { bindField } from "@/utils/bindField";
 import { CERTIFICATE_FIELD_LIMITS } from "@/utils/certificateForm";

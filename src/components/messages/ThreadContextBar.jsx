@@ -1,28 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import AppText from "@/components/common/AppText";
-import IconTile from "@/components/common/IconTile";
 import JobTypeTile from "@/components/common/JobTypeTile";
-import RowLayout from "@/components/common/RowLayout";
+import ListRow from "@/components/common/ListRow";
 import { useFormatters } from "@/hooks/useFormatters";
 import { getJobDisplayStatus } from "@/utils/jobStatus";
 
 /** Each text has one line, which leaves room for messages above the keyboard on a small phone. */
-function ContextRow({ tile, title, subtitle, onPress }) {
+function ContextRow(rowProps) {
   return (
     <View className="border-b border-outline bg-surface px-4">
-      <RowLayout label={`${title}, ${subtitle}`} onPress={onPress} className="-my-0.5">
-        {tile}
-        <View className="flex-1">
-          <AppText weight="medium" numberOfLines={1}>
-            {title}
-          </AppText>
-          <AppText variant="caption" numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        </View>
-      </RowLayout>
+      <ListRow numberOfLines={1} className="-my-0.5" {...rowProps} />
     </View>
   );
 }
@@ -35,7 +23,8 @@ export default function ThreadContextBar({ thread: { job, venueName }, onJobPres
   if (!job) {
     return (
       <ContextRow
-        tile={<IconTile icon="location" tone="success" />}
+        icon="location"
+        tone="success"
         title={venueName}
         subtitle={t("messages.fromMap")}
       />
@@ -45,7 +34,7 @@ export default function ThreadContextBar({ thread: { job, venueName }, onJobPres
   const status = t(`common.statuses.${getJobDisplayStatus(job)}`);
   return (
     <ContextRow
-      tile={<JobTypeTile type={job.type} />}
+      leading={<JobTypeTile type={job.type} />}
       title={job.title}
       subtitle={`${formatDateTime(job.startAt)} · ${status}`}
       onPress={onJobPress}
