@@ -1,14 +1,9 @@
 import { readFile } from "node:fs/promises";
 
+import { pressButton } from "./support/controls.js";
 import { goOffline, restartApp } from "./support/device.js";
 import { expect, test } from "./support/fixtures.js";
-import {
-  CASE_DETAILS,
-  chooseFile,
-  OFFICE_PROFILE,
-  PDF_CONTENT,
-  pressButton,
-} from "./support/handover.js";
+import { CASE_DETAILS, chooseFile, OFFICE_PROFILE, PDF_CONTENT } from "./support/handover.js";
 import { createAssignedJob } from "./support/jobs.js";
 import { buildLongText } from "./support/text.js";
 

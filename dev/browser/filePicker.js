@@ -1,3 +1,5 @@
+const CAMERA_STORAGE_KEY = "yerime.dev.cameraPermission";
+
 function chooseFiles(accept) {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement("input"), {
@@ -15,7 +17,7 @@ function chooseFiles(accept) {
 export const filePicker = {
   pickDocuments: () => chooseFiles(""),
   pickPhotos: () => chooseFiles("image/jpeg"),
-  requestCameraPermission: async () => true,
+  requestCameraPermission: async () => localStorage.getItem(CAMERA_STORAGE_KEY) !== "denied",
   takePhoto: () => chooseFiles("image/jpeg"),
   deleteCachedFiles() {},
 };

@@ -7,13 +7,13 @@ import { buildLongText } from "../support/text.js";
 const LONG_NAME = "Ayşe Gülsüm Şehnaz Karaosmanoğlu Büyükçekmeceli";
 const LONGEST_NAME = `${LONG_NAME} Abdurrahmanoğulları Kahramanoğlu`;
 
-const pressButton = (page, name) => page.getByRole("button", { name }).first().click();
+const pressFirstButton = (page, name) => page.getByRole("button", { name }).first().click();
 const getHeading = (page, name) => page.getByRole("heading", { name }).first();
 
 /** Returns a state that presses the buttons `buttonNames` and waits for `headingName`. */
 function createNavigationStep(buttonNames, headingName) {
   return async (page) => {
-    for (const name of buttonNames) await pressButton(page, name);
+    for (const name of buttonNames) await pressFirstButton(page, name);
     await getHeading(page, headingName).waitFor();
   };
 }
@@ -29,7 +29,7 @@ defineScenario("sign-in", {
   hasOfflineState: true,
   states: {
     "invalid-email": async (page) => {
-      await pressButton(page, "Send code");
+      await pressFirstButton(page, "Send code");
       await page.getByRole("alert").waitFor();
     },
     code: async (page) => {
@@ -54,13 +54,13 @@ defineScenario("profile-setup", {
   states: {
     "missing-fields": async (page) => {
       await page.getByLabel("Bar association").selectOption({ label: "İstanbul" });
-      await pressButton(page, "Save and continue");
+      await pressFirstButton(page, "Save and continue");
       await page.getByText("Check the marked fields.").waitFor();
     },
     "new-profile": async (page) => {
       await page.getByLabel("Full name").fill("İpek Ünal");
       await page.getByLabel("Bar registry number").fill("88012");
-      await pressButton(page, "Save and continue");
+      await pressFirstButton(page, "Save and continue");
       await page.getByRole("tab", { name: "Profile" }).click();
       await page.getByText("No reviews yet").waitFor();
     },
@@ -149,16 +149,16 @@ defineScenario("user-profile", {
   getContent: (page) => page.getByText("Punctual and thorough."),
   states: {
     menu: async (page) => {
-      await pressButton(page, "More");
+      await pressFirstButton(page, "More");
       await page.getByRole("dialog").waitFor();
     },
     report: createNavigationStep(["Report member"], "Report member"),
     block: async (page) => {
-      for (const name of ["Close", "More", "Block member"]) await pressButton(page, name);
+      for (const name of ["Close", "More", "Block member"]) await pressFirstButton(page, name);
       await page.getByText("You have a job in progress together.").waitFor();
     },
     blocked: async (page) => {
-      await pressButton(page, "Block");
+      await pressFirstButton(page, "Block");
       await page.getByText("You have blocked this member").waitFor();
     },
   },
@@ -171,7 +171,7 @@ defineScenario("blocked-users", {
     for (const { id } of blockedUsers) await user.put(`/me/blocks/${id}`);
     return { user, path: "settings" };
   },
-  navigate: (page) => pressButton(page, "Blocked members"),
+  navigate: (page) => pressFirstButton(page, "Blocked members"),
   requestPath: /^\/me\/blocks$/,
   getContent: (page) => page.getByText(LONG_NAME),
   states: {

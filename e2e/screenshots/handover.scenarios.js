@@ -1,11 +1,6 @@
+import { pressButton } from "../support/controls.js";
 import { goOffline, goOnline } from "../support/device.js";
-import {
-  CASE_DETAILS,
-  chooseFile,
-  OFFICE_PROFILE,
-  pressButton,
-  uploadAttachment,
-} from "../support/handover.js";
+import { CASE_DETAILS, chooseFile, OFFICE_PROFILE, uploadAttachment } from "../support/handover.js";
 import { createAssignedJob } from "../support/jobs.js";
 import { defineScenario } from "../support/scenarios.js";
 import { buildLongText } from "../support/text.js";
@@ -180,8 +175,13 @@ defineScenario("handover-files", {
     delete: createState([/^Delete/], "Delete this file?"),
     empty: createState(["Delete"], "Petitions, records and photos"),
     sources: createState(["Add files"], "Take a photo"),
+    "camera-denied": async (page) => {
+      await page.evaluate(() => localStorage.setItem("yerime.dev.cameraPermission", "denied"));
+      await pressButton(page, "Take a photo");
+      await waitForText(page, "Camera access is off");
+    },
     "long-text": async (page, { assignee, job }) => {
-      await pressButton(page, "Close");
+      await pressButton(page, "Cancel");
       await uploadAttachment(assignee, job, { fileName: `${buildLongText(100)}.pdf` });
       await chooseFile(page, "Add files", { name: "Ekler.zip" });
       // The upload stays pending, because the route never answers.

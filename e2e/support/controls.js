@@ -3,9 +3,13 @@ export function getButton(page, name) {
   return page.getByRole("button", { name, exact: true });
 }
 
+export function pressButton(page, name) {
+  return getButton(page, name).click();
+}
+
 /** Sets the date or time field named `label` to `value`, as `yyyy-MM-dd` or `HH:mm`. */
 export async function pickDateTime(page, label, value) {
-  await getButton(page, label).click();
+  await pressButton(page, label);
   await page.getByRole("textbox", { name: label, exact: true }).fill(value);
-  await getButton(page, "Done").click();
+  await pressButton(page, "Done");
 }

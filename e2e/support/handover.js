@@ -1,3 +1,5 @@
+import { pressButton } from "./controls.js";
+
 export const PDF_CONTENT = Buffer.from("%PDF-1.7\n1 0 obj\n<<>>\nendobj\ntrailer\n<<>>\n%%EOF\n");
 
 export const CASE_DETAILS = {
@@ -20,10 +22,6 @@ export function uploadAttachment(user, job, { fileName, kind = "document" }) {
   const body = new FormData();
   body.append("file", new File([PDF_CONTENT], fileName));
   return user.post(`/jobs/${job.id}/attachments?kind=${kind}`, body);
-}
-
-export function pressButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
 }
 
 /** Presses `buttonName` and picks one document. */
