@@ -19,6 +19,9 @@ jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
 }));
 
+// The store's persistence timer would outlive the test.
+jest.useFakeTimers();
+
 test("the release entry starts on Sign-in with the device adapters and logs no error", async () => {
   process.env.EXPO_PUBLIC_API_URL = "https://api.invalid";
   process.env.EXPO_PUBLIC_OPERATOR_NAME = "Example Ltd.";

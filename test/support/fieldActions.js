@@ -2,10 +2,7 @@ import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
+import { pressButton } from "./screenActions";
 
 /** Chooses `optionLabel` in the SelectField named `label`, under either platform preset. */
 export async function selectOption(label, optionLabel) {

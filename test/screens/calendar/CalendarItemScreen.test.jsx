@@ -5,19 +5,20 @@ import CalendarItemScreen from "@/app/calendar/CalendarItemScreen";
 import { throwTimeout } from "../../fakeApi/responses";
 import { createId } from "../../fixtures/ids";
 import { renderScreen } from "../../support/renderScreen";
+import { pressButton } from "../../support/screenActions";
 import { renderCalendarItem } from "./renderCalendarItem";
 
 const CREATE_NOTE_ROUTE = "POST /jobs/{id}/notes";
 
 async function renderNoteDraft(text) {
   const context = await renderCalendarItem();
-  await context.pressButton("Add note");
+  await pressButton("Add note");
   await context.user.paste(await screen.findByLabelText("Note"), text);
   return context;
 }
 
 test("links to the job", async () => {
-  const { item, pressButton, getCurrentRoute } = await renderCalendarItem();
+  const { item, getCurrentRoute } = await renderCalendarItem();
 
   await pressButton(`${item.title}, For Av. Elif Aydın · ₺2,500`);
 
@@ -32,7 +33,7 @@ test("says when the job is not on the calendar", async () => {
 
 describe("notes", () => {
   test("a saved note is listed", async () => {
-    const { pressButton } = await renderNoteDraft("Courtroom is in block C");
+    await renderNoteDraft("Courtroom is in block C");
 
     await pressButton("Save");
 
@@ -43,7 +44,7 @@ describe("notes", () => {
     ["an upcoming", "2027-01-12T10:00:00+03:00"],
     ["a past", "2026-12-01T10:00:00+03:00"],
   ])("a note of %s job can be edited", async (description, startAt) => {
-    const { user, pressButton } = await renderCalendarItem({ startAt, noteTexts: ["Block C"] });
+    const { user } = await renderCalendarItem({ startAt, noteTexts: ["Block C"] });
     await pressButton("Edit note");
     await user.paste(await screen.findByDisplayValue("Block C"), "Block D");
 
@@ -54,7 +55,7 @@ describe("notes", () => {
   });
 
   test("a note is deleted after a confirmation", async () => {
-    const { pressButton } = await renderCalendarItem({ noteTexts: ["Block C"] });
+    await renderCalendarItem({ noteTexts: ["Block C"] });
     await pressButton("Delete note");
 
     await pressButton("Delete");
@@ -67,7 +68,7 @@ describe("notes", () => {
     ["blank", "   ", "This field is required."],
     ["over 500 characters", "ş".repeat(501), "Use at most 500 characters."],
   ])("a note that is %s is refused", async (description, text, expectedError) => {
-    const { fakeApi, pressButton } = await renderNoteDraft(text);
+    const { fakeApi } = await renderNoteDraft(text);
 
     await pressButton("Save");
 
@@ -76,7 +77,7 @@ describe("notes", () => {
   });
 
   test("saving offline keeps the text", async () => {
-    const { pressButton, setOnline } = await renderNoteDraft("Block C");
+    const { setOnline } = await renderNoteDraft("Block C");
     await setOnline(false);
 
     await pressButton("Save");
@@ -86,7 +87,7 @@ describe("notes", () => {
   });
 
   test("a retry after a timeout reuses the idempotency key", async () => {
-    const { fakeApi, pressButton } = await renderNoteDraft("Block C");
+    const { fakeApi } = await renderNoteDraft("Block C");
     fakeApi.setHandler(CREATE_NOTE_ROUTE, throwTimeout);
     await pressButton("Save");
     await screen.findByRole("alert");
@@ -102,7 +103,7 @@ describe("notes", () => {
   });
 
   test("closing the editor asks first, and Keep editing restores the text", async () => {
-    const { pressButton } = await renderNoteDraft("Block C");
+    await renderNoteDraft("Block C");
     await pressButton("Close");
 
     await pressButton("Keep editing");

@@ -7,6 +7,7 @@ import { createFakeNotifications } from "../../../dev/fakes/fakeNotifications";
 import { throwProblem } from "../../fakeApi/responses";
 import { buildCalendarItem } from "../../fixtures/calendar";
 import { renderScreen } from "../../support/renderScreen";
+import { pressButton } from "../../support/screenActions";
 import { renderCalendarItem } from "./renderCalendarItem";
 
 function expectFireTimes({ alarms }, expectedTimes) {
@@ -17,7 +18,7 @@ function expectFireTimes({ alarms }, expectedTimes) {
   });
 }
 
-async function submitCustomAlarm({ user, pressButton }, amount, unit) {
+async function submitCustomAlarm({ user }, amount, unit) {
   await pressButton("Add alarm: Other");
   await user.press(await screen.findByRole("tab", { name: unit }));
   await user.paste(screen.getByLabelText(`${unit} before the start`), amount);
@@ -25,7 +26,7 @@ async function submitCustomAlarm({ user, pressButton }, amount, unit) {
 }
 
 test("a preset alarm is listed and scheduled", async () => {
-  const { services, pressButton } = await renderCalendarItem();
+  const { services } = await renderCalendarItem();
 
   await pressButton("Add alarm: 30 minutes before");
 
@@ -34,7 +35,7 @@ test("a preset alarm is listed and scheduled", async () => {
 });
 
 test("a deleted alarm is cancelled", async () => {
-  const { services, pressButton } = await renderCalendarItem({ alarmOffsets: [30] });
+  const { services } = await renderCalendarItem({ alarmOffsets: [30] });
   await expectFireTimes(services, ["09:00", "09:30"]);
 
   await pressButton("Delete alarm: 30 minutes before");
@@ -44,7 +45,7 @@ test("a deleted alarm is cancelled", async () => {
 });
 
 test("the first alarm asks for the notification permission", async () => {
-  const { services, pressButton } = await renderCalendarItem({
+  const { services } = await renderCalendarItem({
     startAt: "2027-01-11T09:45:00+03:00",
   });
   const requestPermission = jest.spyOn(services.notifications, "requestPermission");
@@ -56,7 +57,7 @@ test("the first alarm asks for the notification permission", async () => {
 
 test("a refusal by the server is shown with its reason", async () => {
   const handlers = { "POST /jobs/{id}/alarms": () => throwProblem("alarm_in_past") };
-  const { pressButton } = await renderCalendarItem({}, { handlers });
+  await renderCalendarItem({}, { handlers });
 
   await pressButton("Add alarm: 1 day before");
 
@@ -90,6 +91,7 @@ test.each([
   ["has five alarms", { alarmOffsets: [5, 10, 20, 40, 50] }, /Delete one to add another/],
   ["is cancelled", { state: "cancelled" }, /This job was cancelled/],
   ["is unassigned", { state: "unassigned" }, /no longer yours/],
+  ["is completed", { status: "completed" }, /This job is completed/],
   ["has started", { startAt: "2027-01-11T08:00:00+03:00" }, /The start time has passed/],
 ])(
   "a job that %s offers no new alarm and says why",
@@ -104,7 +106,7 @@ test.each([
 test("with notifications denied, a banner opens the system settings", async () => {
   const notifications = createFakeNotifications({ permissionStatus: "denied" });
   const openSettings = jest.spyOn(notifications, "openSettings");
-  const { pressButton } = await renderCalendarItem({}, { services: { notifications } });
+  await renderCalendarItem({}, { services: { notifications } });
 
   await pressButton("Settings");
 

@@ -15,8 +15,5 @@ export async function renderCalendarItem(itemOverrides, options) {
   });
   await screen.findByRole("heading", { name: "Alarms" });
 
-  const pressButton = async (name) =>
-    context.user.press(await screen.findByRole("button", { name }));
-
-  return { ...context, item, pressButton };
+  return { ...context, item };
 }

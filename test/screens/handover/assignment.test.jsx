@@ -5,13 +5,14 @@ import JobDetailScreen from "@/app/jobs/JobDetailScreen";
 
 import { buildAttachment, buildCaseDetails } from "../../fixtures/handover";
 import { buildCompletionReport, buildGivenJob, buildTakenJob } from "../../fixtures/jobs";
+import { pressButton } from "../../support/screenActions";
 import { renderJobScreen } from "./renderJobScreen";
 
 const renderJobDetail = (job, options) => renderJobScreen(JobDetailScreen, job, options);
 
 describe("attendance", () => {
   test("shows the current time and fee before the assignee confirms", async () => {
-    const { pressButton } = await renderJobDetail(buildTakenJob({ feeKurus: 300_000 }));
+    await renderJobDetail(buildTakenJob({ feeKurus: 300_000 }));
 
     await pressButton("I will attend");
 
@@ -21,7 +22,7 @@ describe("attendance", () => {
   });
 
   test("replaces the button with a confirmation", async () => {
-    const { pressButton } = await renderJobDetail(buildTakenJob());
+    await renderJobDetail(buildTakenJob());
 
     await pressButton("I will attend");
     await pressButton("I will attend");
@@ -31,7 +32,7 @@ describe("attendance", () => {
   });
 
   test("records the assignee's arrival", async () => {
-    const { pressButton } = await renderJobDetail(buildTakenJob({ allowedActions: ["check-in"] }));
+    await renderJobDetail(buildTakenJob({ allowedActions: ["check-in"] }));
 
     await pressButton("I have arrived");
 
@@ -58,7 +59,7 @@ describe("attendance", () => {
 
 describe("contact", () => {
   test("dials the counterpart's number", async () => {
-    const { pressButton, services } = await renderJobDetail(buildTakenJob());
+    const { services } = await renderJobDetail(buildTakenJob());
 
     await pressButton(/^Call/);
 
@@ -66,7 +67,7 @@ describe("contact", () => {
   });
 
   test("shows the number on a device that cannot place calls", async () => {
-    const { pressButton, services } = await renderJobDetail(buildTakenJob());
+    const { services } = await renderJobDetail(buildTakenJob());
     services.systemActions.dialNumber.mockRejectedValue(new Error("No handler for tel: URLs."));
 
     await pressButton(/^Call/);
@@ -123,7 +124,7 @@ describe("report", () => {
 
   test("opens the job form at the date of the next hearing", async () => {
     const job = buildClaimedJob({ nextHearingAt: "2027-04-06T07:20:00.000Z" });
-    const { pressButton, getCurrentRoute } = await renderJobDetail(job);
+    const { getCurrentRoute } = await renderJobDetail(job);
 
     await pressButton("Post next hearing");
 
@@ -174,7 +175,7 @@ describe("a completed job", () => {
 
 test("shares only the public fields and the deep link", async () => {
   const job = buildGivenJob();
-  const { pressButton, services } = await renderJobDetail(job, {
+  const { services } = await renderJobDetail(job, {
     state: { caseDetails: buildCaseDetails() },
   });
 

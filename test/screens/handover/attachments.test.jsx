@@ -6,6 +6,7 @@ import { ATTACHMENT_BYTES } from "../../fakeApi/handoverHandlers";
 import { throwProblem } from "../../fakeApi/responses";
 import { buildAttachment, buildPickedFile } from "../../fixtures/handover";
 import { buildGivenJob } from "../../fixtures/jobs";
+import { pressButton } from "../../support/screenActions";
 import { renderJobScreen } from "./renderJobScreen";
 
 const UPLOAD_ROUTE = "POST /jobs/{id}/attachments";
@@ -18,8 +19,8 @@ async function pickDocument(file, uploadHandler) {
   const view = await renderAttachments();
   if (uploadHandler) view.fakeApi.setHandler(UPLOAD_ROUTE, uploadHandler);
   view.services.filePicker.pickDocuments.mockResolvedValue([file]);
-  await view.pressButton("Add files");
-  await view.pressButton("Choose files");
+  await pressButton("Add files");
+  await pressButton("Choose files");
   return view;
 }
 
@@ -46,9 +47,7 @@ test("shows a progress bar during an upload", async () => {
 });
 
 test("retries a failed upload", async () => {
-  const { pressButton, fakeApi } = await pickDocument(buildPickedFile(), () =>
-    throwProblem("internal_error"),
-  );
+  const { fakeApi } = await pickDocument(buildPickedFile(), () => throwProblem("internal_error"));
   await screen.findByText("1 file was not uploaded");
   fakeApi.resetHandler(UPLOAD_ROUTE);
 
@@ -73,7 +72,7 @@ test("offers no retry for a file whose content the server refused", async () => 
 });
 
 test("names photos after the current time in Turkey", async () => {
-  const { pressButton, services } = await renderAttachments();
+  const { services } = await renderAttachments();
 
   await pressButton("Add files");
   await pressButton("Choose photos");
@@ -82,7 +81,7 @@ test("names photos after the current time in Turkey", async () => {
 });
 
 test("leads to the system settings when camera access is denied", async () => {
-  const { pressButton, services } = await renderAttachments();
+  const { services } = await renderAttachments();
   services.filePicker.requestCameraPermission.mockResolvedValue(false);
 
   await pressButton("Add files");
@@ -93,7 +92,7 @@ test("leads to the system settings when camera access is denied", async () => {
 });
 
 test("opens a downloaded attachment in the share sheet", async () => {
-  const { pressButton, services } = await renderAttachments([buildAttachment()]);
+  const { services } = await renderAttachments([buildAttachment()]);
 
   await pressButton(/^Duruşma tutanağı\.pdf/);
 
@@ -107,7 +106,7 @@ test("opens a downloaded attachment in the share sheet", async () => {
 });
 
 test("deletes an attachment after a confirmation", async () => {
-  const { pressButton } = await renderAttachments([buildAttachment()]);
+  await renderAttachments([buildAttachment()]);
 
   await pressButton("Delete Duruşma tutanağı.pdf");
   await pressButton("Delete");

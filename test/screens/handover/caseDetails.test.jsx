@@ -4,6 +4,7 @@ import CaseDetailsScreen from "@/app/handover/CaseDetailsScreen";
 
 import { buildCaseDetails } from "../../fixtures/handover";
 import { buildAppliedJob, buildOwnJob, buildTakenJob } from "../../fixtures/jobs";
+import { pressButton } from "../../support/screenActions";
 import { renderJobScreen } from "./renderJobScreen";
 
 async function editFileNumber(fileNumber) {
@@ -13,7 +14,7 @@ async function editFileNumber(fileNumber) {
 }
 
 test("saves the owner's trimmed values and goes back", async () => {
-  const { pressButton, fakeApi, getCurrentRoute } = await editFileNumber(" 2026/418 E. ");
+  const { fakeApi, getCurrentRoute } = await editFileNumber(" 2026/418 E. ");
 
   await pressButton("Save");
 
@@ -23,7 +24,7 @@ test("saves the owner's trimmed values and goes back", async () => {
 });
 
 test("refuses a value over its limit", async () => {
-  const { pressButton, fakeApi } = await editFileNumber("1".repeat(61));
+  const { fakeApi } = await editFileNumber("1".repeat(61));
 
   await pressButton("Save");
 
@@ -32,7 +33,7 @@ test("refuses a value over its limit", async () => {
 });
 
 test("keeps the values when saving offline", async () => {
-  const { pressButton, setOnline } = await editFileNumber("2026/418 E.");
+  const { setOnline } = await editFileNumber("2026/418 E.");
   await setOnline(false);
 
   await pressButton("Save");
@@ -45,7 +46,7 @@ test.each([
   ["Keep editing", "ScreenUnderTest"],
   ["Discard", "Tabs"],
 ])("answering %j when leaving an edited form ends on %s", async (buttonName, expectedRouteName) => {
-  const { pressButton, getCurrentRoute } = await editFileNumber("2026/418 E.");
+  const { getCurrentRoute } = await editFileNumber("2026/418 E.");
 
   await pressButton("Back");
   await pressButton(buttonName);
@@ -69,10 +70,7 @@ test("tells the assignee when the owner has written nothing", async () => {
 });
 
 test("lets the assignee ask for missing details", async () => {
-  const { pressButton, getCurrentRoute } = await renderJobScreen(
-    CaseDetailsScreen,
-    buildTakenJob(),
-  );
+  const { getCurrentRoute } = await renderJobScreen(CaseDetailsScreen, buildTakenJob());
 
   await pressButton("Message your colleague");
 

@@ -6,6 +6,7 @@ import CertificateScreen from "@/app/handover/CertificateScreen";
 import { buildCaseDetails, buildPickedFile } from "../../fixtures/handover";
 import { buildGivenJob, buildTakenJob } from "../../fixtures/jobs";
 import { buildMe } from "../../fixtures/users";
+import { pressButton } from "../../support/screenActions";
 import { renderJobScreen } from "./renderJobScreen";
 
 const CLIENT_NAME = "Şükrü Çağlar";
@@ -20,10 +21,7 @@ describe("status", () => {
   });
 
   test("a signed copy is uploaded as a certificate", async () => {
-    const { pressButton, services, fakeApi } = await renderJobScreen(
-      CertificateScreen,
-      buildGivenJob(),
-    );
+    const { services, fakeApi } = await renderJobScreen(CertificateScreen, buildGivenJob());
     services.filePicker.pickDocuments.mockResolvedValue([buildPickedFile({ name: "Yetki.pdf" })]);
 
     await pressButton("Attach signed copy");
@@ -42,10 +40,7 @@ describe("status", () => {
   });
 
   test("the assignee opens the thread to ask for a missing certificate", async () => {
-    const { pressButton, getCurrentRoute } = await renderJobScreen(
-      CertificateScreen,
-      buildTakenJob(),
-    );
+    const { getCurrentRoute } = await renderJobScreen(CertificateScreen, buildTakenJob());
 
     await pressButton("Message your colleague");
 
@@ -61,7 +56,7 @@ describe("form", () => {
     });
   }
 
-  async function shareCertificate({ user, pressButton }) {
+  async function shareCertificate({ user }) {
     await user.paste(await screen.findByLabelText("Client's name"), CLIENT_NAME);
     await pressButton("Preview");
     await pressButton("Share PDF");
@@ -114,7 +109,7 @@ describe("form", () => {
   });
 
   test("deletes the cached PDF when the form closes", async () => {
-    const { pressButton, services } = await renderForm();
+    const { services } = await renderForm();
     await screen.findByLabelText("Client's name");
     services.fileSharing.deleteCachedFiles.mockClear();
 

@@ -6,6 +6,7 @@ import { selectReportDraft } from "@/store/reportDraftsSlice";
 import { throwProblem } from "../../fakeApi/responses";
 import { buildCompletionReport, buildTakenJob } from "../../fixtures/jobs";
 import { pickDateTime } from "../../support/fieldActions";
+import { pressButton } from "../../support/screenActions";
 import { renderJobScreen } from "./renderJobScreen";
 
 const MARK_DONE_ROUTE = "POST /jobs/{id}/mark-done";
@@ -22,7 +23,7 @@ async function renderReport(overrides) {
 }
 
 test("sends the summary, the expenses in kuruş and the next hearing in Turkey time", async () => {
-  const { user, pressButton, fakeApi } = await renderReport();
+  const { user, fakeApi } = await renderReport();
   await user.paste(screen.getByLabelText(SUMMARY_LABEL), " Adjourned. ");
   await user.paste(screen.getByLabelText(EXPENSES_LABEL), "1.250,5");
   await pickDateTime("Date", "2027-04-06");
@@ -39,7 +40,7 @@ test("sends the summary, the expenses in kuruş and the next hearing in Turkey t
 });
 
 test("accepts an empty report and goes back", async () => {
-  const { pressButton, getCurrentRoute } = await renderReport();
+  const { getCurrentRoute } = await renderReport();
 
   await pressButton("Mark done");
 
@@ -48,7 +49,7 @@ test("accepts an empty report and goes back", async () => {
 });
 
 test("goes back to the job when its status has changed", async () => {
-  const { pressButton, fakeApi, getCurrentRoute } = await renderReport();
+  const { fakeApi, getCurrentRoute } = await renderReport();
   fakeApi.setHandler(MARK_DONE_ROUTE, () => throwProblem("job_status_conflict"));
 
   await pressButton("Mark done");
@@ -58,7 +59,7 @@ test("goes back to the job when its status has changed", async () => {
 });
 
 test("asks before marking a job done ahead of its start", async () => {
-  const { pressButton, fakeApi } = await renderReport({ startAt: "2027-01-12T06:40:00.000Z" });
+  const { fakeApi } = await renderReport({ startAt: "2027-01-12T06:40:00.000Z" });
 
   await pressButton("Mark done");
 
@@ -70,7 +71,7 @@ test.each([
   ["2bin", "Enter one amount, such as 85 or 120.50."],
   ["100.000,01", "Expenses can be at most ₺100,000."],
 ])("refuses the expenses %j", async (text, expectedError) => {
-  const { user, pressButton } = await renderReport();
+  const { user } = await renderReport();
   await user.paste(screen.getByLabelText(EXPENSES_LABEL), text);
 
   await pressButton("Mark done");
@@ -79,7 +80,7 @@ test.each([
 });
 
 test("refuses a next hearing without a time", async () => {
-  const { pressButton } = await renderReport();
+  await renderReport();
   await pickDateTime("Date", "2027-04-06");
 
   await pressButton("Mark done");
@@ -88,7 +89,7 @@ test("refuses a next hearing without a time", async () => {
 });
 
 test("points to a field error from the footer", async () => {
-  const { pressButton } = await renderReport();
+  await renderReport();
   await pickDateTime("Date", "2027-04-06");
 
   await pressButton("Mark done");
@@ -99,7 +100,7 @@ test("points to a field error from the footer", async () => {
 });
 
 test("refuses a next hearing in the past", async () => {
-  const { pressButton } = await renderReport();
+  await renderReport();
   await pickDateTime("Date", "2027-01-11");
   await pickDateTime("Time", "08:00");
 
@@ -109,7 +110,7 @@ test("refuses a next hearing in the past", async () => {
 });
 
 test("restores the draft when the screen is opened again", async () => {
-  const { user, pressButton, navigationRef, job } = await renderReport();
+  const { user, navigationRef, job } = await renderReport();
   await user.paste(screen.getByLabelText(SUMMARY_LABEL), "First witness heard.");
   await pressButton("Back");
 
@@ -118,8 +119,14 @@ test("restores the draft when the screen is opened again", async () => {
   expect(await screen.findByLabelText(SUMMARY_LABEL)).toHaveDisplayValue("First witness heard.");
 });
 
+test("saves no draft before the first edit", async () => {
+  const { store, job } = await renderReport();
+
+  expect(selectReportDraft(store.getState(), job.id)).toBeUndefined();
+});
+
 test("removes the draft once the report is sent", async () => {
-  const { user, pressButton, store, job } = await renderReport();
+  const { user, store, job } = await renderReport();
   await user.paste(screen.getByLabelText(SUMMARY_LABEL), "Adjourned.");
 
   await pressButton("Mark done");

@@ -4,6 +4,7 @@ import JobDetailScreen from "@/app/jobs/JobDetailScreen";
 
 import { TEST_IBAN } from "../../fixtures/handover";
 import { buildGivenJob, buildTakenJob } from "../../fixtures/jobs";
+import { pressButton } from "../../support/screenActions";
 import { renderJobScreen } from "./renderJobScreen";
 
 async function openPayment(buildJob, assignment) {
@@ -11,12 +12,12 @@ async function openPayment(buildJob, assignment) {
     JobDetailScreen,
     buildJob({ status: "completed", assignment }),
   );
-  await view.pressButton(/^Payment/);
+  await pressButton(/^Payment/);
   return view;
 }
 
 test("the owner copies the IBAN without spaces", async () => {
-  const { pressButton, services } = await openPayment(buildGivenJob, { assigneeIban: TEST_IBAN });
+  const { services } = await openPayment(buildGivenJob, { assigneeIban: TEST_IBAN });
 
   await pressButton(/TR33 0006/);
 
@@ -24,7 +25,7 @@ test("the owner copies the IBAN without spaces", async () => {
 });
 
 test("the owner marks the fee paid", async () => {
-  const { pressButton } = await openPayment(buildGivenJob);
+  await openPayment(buildGivenJob);
 
   await pressButton("Mark paid");
 
@@ -32,7 +33,7 @@ test("the owner marks the fee paid", async () => {
 });
 
 test("the owner removes a mistaken mark", async () => {
-  const { pressButton } = await openPayment(buildGivenJob, {
+  await openPayment(buildGivenJob, {
     paidAt: "2027-01-11T05:00:00.000Z",
   });
 
@@ -42,7 +43,7 @@ test("the owner removes a mistaken mark", async () => {
 });
 
 test("an assignee without an IBAN is led to the profile form", async () => {
-  const { pressButton, getCurrentRoute } = await openPayment(buildTakenJob);
+  const { getCurrentRoute } = await openPayment(buildTakenJob);
 
   await pressButton("Add IBAN");
 

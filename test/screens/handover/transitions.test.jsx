@@ -6,6 +6,7 @@ import { updateJob } from "../../fakeApi/jobState";
 import { throwProblem } from "../../fakeApi/responses";
 import { buildCaseDetails } from "../../fixtures/handover";
 import { buildGivenJob, buildTakenJob } from "../../fixtures/jobs";
+import { pressButton } from "../../support/screenActions";
 import { renderJobScreen } from "./renderJobScreen";
 
 describe("unassign", () => {
@@ -14,13 +15,13 @@ describe("unassign", () => {
       state: { caseDetails: buildCaseDetails() },
     });
     await screen.findByText("2026/418 E.");
-    await view.pressButton("More");
-    await view.pressButton(menuItemName);
+    await pressButton("More");
+    await pressButton(menuItemName);
     return view;
   }
 
   test("requires a reason", async () => {
-    const { pressButton } = await openUnassignSheet(buildTakenJob(), "Leave job");
+    await openUnassignSheet(buildTakenJob(), "Leave job");
 
     await pressButton("Leave job");
 
@@ -35,10 +36,7 @@ describe("unassign", () => {
   });
 
   test("sends the owner's reason and note", async () => {
-    const { user, pressButton, fakeApi } = await openUnassignSheet(
-      buildGivenJob(),
-      "Remove substitute",
-    );
+    const { user, fakeApi } = await openUnassignSheet(buildGivenJob(), "Remove substitute");
 
     await user.press(screen.getByRole("radio", { name: "Did not attend" }));
     await user.paste(screen.getByLabelText("Note (optional)"), " Not reachable. ");
@@ -52,7 +50,7 @@ describe("unassign", () => {
   });
 
   test("hides the case details and the phone number from the assignee who left", async () => {
-    const { user, pressButton } = await openUnassignSheet(buildTakenJob(), "Leave job");
+    const { user } = await openUnassignSheet(buildTakenJob(), "Leave job");
 
     await user.press(screen.getByRole("radio", { name: "Conflict of interest" }));
     await pressButton("Leave job");
@@ -76,7 +74,7 @@ describe("a job that its assignee has left", () => {
   });
 
   test("links to the history, which holds the reason", async () => {
-    const { pressButton, getCurrentRoute } = await renderJobScreen(JobDetailScreen, job);
+    const { getCurrentRoute } = await renderJobScreen(JobDetailScreen, job);
 
     await pressButton("History");
 
@@ -90,13 +88,13 @@ describe("Not done", () => {
   async function writeRejection(note) {
     const job = buildGivenJob({ status: "done_claimed" });
     const view = await renderJobScreen(JobDetailScreen, job);
-    await view.pressButton("Not done");
+    await pressButton("Not done");
     await view.user.paste(screen.getByLabelText("What is missing"), note);
     return { ...view, job };
   }
 
   test("refuses a blank note", async () => {
-    const { pressButton } = await writeRejection("  ");
+    await writeRejection("  ");
 
     await pressButton("Send back");
 
@@ -104,7 +102,7 @@ describe("Not done", () => {
   });
 
   test("shows the note on the job", async () => {
-    const { pressButton } = await writeRejection("No record.");
+    await writeRejection("No record.");
 
     await pressButton("Send back");
 
@@ -114,7 +112,7 @@ describe("Not done", () => {
   });
 
   test("keeps the note when the request fails", async () => {
-    const { pressButton, fakeApi } = await writeRejection("No record.");
+    const { fakeApi } = await writeRejection("No record.");
     fakeApi.setHandler(REJECTION_ROUTE, () => throwProblem("internal_error"));
 
     await pressButton("Send back");
@@ -124,7 +122,7 @@ describe("Not done", () => {
   });
 
   test("reveals the refreshed job after a conflict", async () => {
-    const { pressButton, fakeApi, job } = await writeRejection("No record.");
+    const { fakeApi, job } = await writeRejection("No record.");
     updateJob(fakeApi.state, job.id, { status: "completed", autoCompleteAt: null });
     fakeApi.setHandler(REJECTION_ROUTE, () => throwProblem("job_status_conflict"));
 

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { createPage, throwProblem } from "../../fakeApi/responses";
 import { buildApplicant, buildGivenJob, buildOwnJob } from "../../fixtures/jobs";
 import { buildUserProfile } from "../../fixtures/users";
-import { findButton, leavePending, pressButton, pullToRefresh } from "./jobScreenHelpers";
+import { findButton, leavePending, pressButton, pullToRefresh } from "../../support/screenActions";
 import { renderJobDetail } from "./renderJobDetail";
 
 const APPLICATIONS_ROUTE = "GET /jobs/{id}/applications";

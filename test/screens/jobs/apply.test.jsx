@@ -3,7 +3,13 @@ import { screen } from "@testing-library/react-native";
 import { updateJob } from "../../fakeApi/jobState";
 import { throwProblem } from "../../fakeApi/responses";
 import { buildApplication, buildAppliedJob, buildJob } from "../../fixtures/jobs";
-import { fillField, findButton, leavePending, pressButton, queryButton } from "./jobScreenHelpers";
+import {
+  fillField,
+  findButton,
+  leavePending,
+  pressButton,
+  queryButton,
+} from "../../support/screenActions";
 import { renderJobDetail } from "./renderJobDetail";
 
 const APPLY_ROUTE = "POST /jobs/{id}/apply";

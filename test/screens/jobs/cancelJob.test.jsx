@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildGivenJob, buildOwnJob } from "../../fixtures/jobs";
-import { pressButton } from "./jobScreenHelpers";
+import { pressButton } from "../../support/screenActions";
 import { renderJobDetail } from "./renderJobDetail";
 
 describe("Cancel job", () => {

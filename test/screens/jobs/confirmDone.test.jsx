@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildGivenJob } from "../../fixtures/jobs";
-import { findButton, leavePending, pressButton } from "./jobScreenHelpers";
+import { findButton, leavePending, pressButton } from "../../support/screenActions";
 import { renderJobDetail } from "./renderJobDetail";
 
 describe("Confirm done", () => {

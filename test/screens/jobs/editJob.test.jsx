@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { throwProblem } from "../../fakeApi/responses";
 import { createId } from "../../fixtures/ids";
 import { buildGivenJob, buildOwnJob } from "../../fixtures/jobs";
-import { fillField, pressButton, pressControl } from "./jobScreenHelpers";
+import { fillField, pressButton, pressControl } from "../../support/screenActions";
 import { renderJobForm } from "./renderJobForm";
 
 describe("editing", () => {

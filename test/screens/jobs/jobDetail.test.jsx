@@ -8,7 +8,7 @@ import { createId } from "../../fixtures/ids";
 import { buildGivenJob, buildJob, buildOwnJob, buildTakenJob } from "../../fixtures/jobs";
 import { buildUserProfile } from "../../fixtures/users";
 import { renderScreen } from "../../support/renderScreen";
-import { findButton, leavePending, pressButton, queryButton } from "./jobScreenHelpers";
+import { findButton, leavePending, pressButton, queryButton } from "../../support/screenActions";
 import { renderJobDetail } from "./renderJobDetail";
 
 describe("content", () => {

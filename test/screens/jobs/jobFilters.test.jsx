@@ -8,7 +8,7 @@ import { buildJob } from "../../fixtures/jobs";
 import { buildMe } from "../../fixtures/users";
 import { pickDateTime } from "../../support/fieldActions";
 import { renderScreen } from "../../support/renderScreen";
-import { findButton, pressButton, pressControl } from "./jobScreenHelpers";
+import { findButton, pressButton, pressControl } from "../../support/screenActions";
 
 const VENUE = { id: createId(), name: "Ankara Adliyesi" };
 

@@ -4,7 +4,7 @@ import JobsScreen from "@/app/jobs/JobsScreen";
 
 import { buildAppliedJob, buildGivenJob, buildOwnJob, buildTakenJob } from "../../fixtures/jobs";
 import { renderScreen } from "../../support/renderScreen";
-import { findButton, pressButton, pressControl } from "./jobScreenHelpers";
+import { findButton, pressButton, pressControl } from "../../support/screenActions";
 
 const renderMyJobs = (jobs) =>
   renderScreen(JobsScreen, { params: { segment: "mine" }, state: { jobs } });

@@ -6,7 +6,7 @@ import JobTypeBadge from "@/components/common/JobTypeBadge";
 import { throwProblem } from "../../fakeApi/responses";
 import { buildAppliedJob, buildJob, buildOwnJob } from "../../fixtures/jobs";
 import { renderScreen } from "../../support/renderScreen";
-import { findButton, leavePending, pressButton, pullToRefresh } from "./jobScreenHelpers";
+import { findButton, leavePending, pressButton, pullToRefresh } from "../../support/screenActions";
 
 // Each render of a card renders one JobTypeBadge, so its calls count the card renders.
 jest.mock("@/components/common/JobTypeBadge", () => ({

@@ -7,7 +7,13 @@ import { handlers as jobHandlers } from "../../fakeApi/jobsHandlers";
 import { throwFieldError, throwProblem, throwTimeout } from "../../fakeApi/responses";
 import { pickDateTime, selectOption } from "../../support/fieldActions";
 import { renderScreen } from "../../support/renderScreen";
-import { fillField, findButton, leavePending, pressButton, pressControl } from "./jobScreenHelpers";
+import {
+  fillField,
+  findButton,
+  leavePending,
+  pressButton,
+  pressControl,
+} from "../../support/screenActions";
 import { renderJobForm } from "./renderJobForm";
 
 const TIMEOUT_MESSAGE = /took too long/;

@@ -7,7 +7,7 @@ import { handlers as jobHandlers } from "../../fakeApi/jobsHandlers";
 import { throwProblem, throwTimeout } from "../../fakeApi/responses";
 import { buildGivenJob, buildTakenJob } from "../../fixtures/jobs";
 import { buildReview } from "../../fixtures/users";
-import { fillField, pressButton, pressControl, queryButton } from "./jobScreenHelpers";
+import { fillField, pressButton, pressControl, queryButton } from "../../support/screenActions";
 import { renderJobDetail } from "./renderJobDetail";
 
 const RATE_ROUTE = "POST /jobs/{id}/rate";
