@@ -1,3 +1,8 @@
+const { availableParallelism } = require("node:os");
+
+// Each worker can hold 1.5 GB.
+const MAX_WORKER_COUNT = 5;
+
 // Name prefixes of the packages that publish untranspiled source or ES modules.
 const TRANSFORMED_PACKAGES = [
   "@?react-native",
@@ -33,8 +38,8 @@ const sharedOptions = {
 module.exports = {
   // With a cold cache, the first render of a file also transpiles the modules that it loads lazily.
   testTimeout: 120_000,
-  // The default leaves one core idle, which halves the speed of a 2-core machine.
-  maxWorkers: "100%",
+  // A worker spends a quarter of its time waiting for timers, so one more keeps every core busy.
+  maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   workerIdleMemoryLimit: "1.5GB",
   projects: [
     { ...sharedOptions, displayName: "ios", preset: "jest-expo/ios" },

@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
@@ -6,7 +7,12 @@ const repositoryRoot = path.dirname(__dirname);
 
 /** Creates the Metro configuration of `projectRoot`: the repository root or its dev/ directory. */
 function createMetroConfig(projectRoot) {
-  const config = { ...getDefaultConfig(projectRoot), watchFolders: [repositoryRoot] };
+  const config = {
+    ...getDefaultConfig(projectRoot),
+    watchFolders: [repositoryRoot],
+    // The default is one worker on a 2-core machine.
+    maxWorkers: availableParallelism(),
+  };
 
   return withNativeWind(config, {
     input: path.join(repositoryRoot, "src/styles/global.css"),

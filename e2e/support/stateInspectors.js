@@ -1,5 +1,5 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import axe from "axe-core";
 
 import { applyVariant, DEFAULT_VARIANT, VARIANTS } from "./variants.js";
 
@@ -18,21 +18,24 @@ async function captureScreenshots(page, stateName) {
   await applyVariant(page, DEFAULT_VARIANT);
 }
 
-async function findViolations(axeBuilder) {
-  // Legacy mode analyses in the page itself instead of opening a second one.
-  const { violations } = await axeBuilder.setLegacyMode().analyze();
+async function findViolations(page, axeOptions) {
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
+
+  const violations = await page.evaluate(
+    async (options) =>
+      (await window.axe.run({ ...options, resultTypes: ["violations"] })).violations,
+    axeOptions,
+  );
   return violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
 async function checkAccessibility(page, stateName) {
-  const createAxeBuilder = () => new AxeBuilder({ page }).options({ resultTypes: ["violations"] });
-
   await applyVariant(page, "dark-en-390");
-  const darkViolations = await findViolations(createAxeBuilder().withRules("color-contrast"));
+  const darkViolations = await findViolations(page, { runOnly: "color-contrast" });
   await applyVariant(page, DEFAULT_VARIANT);
-  const lightViolations = await findViolations(createAxeBuilder());
+  const lightViolations = await findViolations(page);
 
   expect.soft([...lightViolations, ...darkViolations], `violations in ${stateName}`).toEqual([]);
 }

@@ -9,6 +9,9 @@ configure({ asyncUtilTimeout: 15_000 });
 // update it outside act(). This hook is registered before that one.
 afterEach(cleanupAsync);
 
+// React captures a stack trace for each element, and Jest raises the limit from 10 frames to 100.
+Error.stackTraceLimit = 15;
+
 // A catch-up adds an abort listener for each query in flight, and Node warns above 10.
 setMaxListeners(200);
 
