@@ -48,12 +48,13 @@ defineScenario("calendar", {
   requestPath: /^\/me\/calendar$/,
   navigate: (page) => page.getByRole("radio", { name: "Tuesday 12 January" }).click(),
   getContent: (page) => page.getByText("3 jobs"),
-  states: {
-    async agenda(page) {
-      await openTab(page, "Agenda");
-      await page.getByRole("heading", { name: "Thursday 14 January" }).waitFor();
-    },
-  },
+});
+
+defineScenario("calendar-agenda", {
+  setUp: async ({ createUser }) => ({ ...(await createBusyWeek(createUser)), path: "calendar" }),
+  requestPath: /^\/me\/calendar$/,
+  navigate: (page) => openTab(page, "Agenda"),
+  getContent: (page) => page.getByRole("heading", { name: "Thursday 14 January" }),
 });
 
 defineScenario("calendar-item", {

@@ -94,15 +94,18 @@ defineScenario("map-empty", {
   getContent: (page) => page.getByText("No venues yet"),
 });
 
-defineScenario("job-venue", {
-  setUp: async (fixtures) => {
-    const { user, job } = await setUpVenues(fixtures);
-    return { user, path: `jobs/${job.id}` };
-  },
-  getContent: (page) => getButton(page, "Show on map"),
+async function setUpLinkedJob(fixtures) {
+  const { user, job } = await setUpVenues(fixtures);
+  return { user, path: `jobs/${job.id}` };
+}
+
+defineScenario("job-location", {
+  setUp: setUpLinkedJob,
+  navigate: (page) => getButton(page, "Show on map").click(),
+  getContent: (page) => getButton(page, "Open in Maps"),
+  hasOfflineState: true,
   states: {
-    location: (page) => pressAndWait(page, "Show on map", "Open in Maps"),
-    linked: async (page) => {
+    "linked-venue": async (page) => {
       await getButton(page, "Back").click();
       await pressAndWait(page, "Edit", "Venue on map");
     },
@@ -110,16 +113,21 @@ defineScenario("job-venue", {
       await page.getByRole("textbox", { name: "Venue" }).fill("ankara");
       await expect(getButton(page, /^Ankara Barosu/)).toBeVisible();
     },
-    picker: async (page) => {
-      await getButton(page, "Pick on map").click();
-      await expect(getPin(page, "Ankara Adliyesi")).toBeVisible();
-    },
-    "picker-search": async (page) => {
-      await page.getByRole("searchbox").fill("polis");
-      await expect(getButton(page, /^Kızılay/)).toBeVisible();
-    },
-    "picker-venue": (page) => pressAndWait(page, /^T\.C\. Çankaya/, "Use this venue"),
-    "picker-point": async (page) => {
+  },
+});
+
+defineScenario("venue-picker", {
+  setUp: setUpLinkedJob,
+  async navigate(page) {
+    await getButton(page, "Edit").click();
+    await getButton(page, "Pick on map").click();
+    await page.getByRole("searchbox").fill("polis");
+  },
+  requestPath: /^\/venues$/,
+  getContent: (page) => getButton(page, /^Kızılay Polis Merkezi, Police station ·/),
+  states: {
+    venue: (page) => pressAndWait(page, /^T\.C\. Çankaya/, "Use this venue"),
+    point: async (page) => {
       await page
         .getByTestId("map")
         .last()
