@@ -18,6 +18,16 @@ export function canEditHandover({ role, status }) {
   return role === "owner" && status !== "completed" && status !== "cancelled";
 }
 
+/** Whether the user may ask the owner for the case details or the certificate of `job`. */
+export function canRequestHandover({ role, status, owner }) {
+  return role === "assignee" && status !== "completed" && !owner.deleted;
+}
+
+/** Whether the assignee has claimed done at or after the job's start. */
+export function hasAttended(assignment) {
+  return Boolean(assignment?.report) && !assignment.report.isEarly;
+}
+
 /** Returns the other party to the assignment of `job`. */
 export function getCounterpart(job) {
   return job.role === "owner" ? job.assignment.assignee : job.owner;

@@ -1,3 +1,5 @@
+import { hasAttended } from "@/utils/assignments";
+
 /** The actions that can be the main button, by priority. */
 const PRIMARY_ACTIONS = [
   "apply",
@@ -15,9 +17,10 @@ const ATTENDANCE_ACTIONS = ["acknowledge", "check-in"];
 /** Adds the actions that only open another screen to those that the server allows. */
 function getAvailableActions({ allowedActions, assignment, role, status }) {
   const isOver = status === "completed" || status === "cancelled";
-  const hasAttended = Boolean(assignment?.report) && !assignment.report.isEarly;
   return [
-    ...allowedActions.filter((name) => !hasAttended || !ATTENDANCE_ACTIONS.includes(name)),
+    ...allowedActions.filter(
+      (name) => !hasAttended(assignment) || !ATTENDANCE_ACTIONS.includes(name),
+    ),
     ...(role === "applicant" ? ["message"] : []),
     ...(role === "owner" && isOver ? ["postAgain"] : []),
   ];

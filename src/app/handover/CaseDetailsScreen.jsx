@@ -15,7 +15,12 @@ import SkeletonList from "@/components/common/SkeletonList";
 import CaseFacts from "@/components/handover/CaseFacts";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useGetCaseDetailsQuery } from "@/store/handoverApi";
-import { canEditHandover, canReadPrivateData, hasCaseDetails } from "@/utils/assignments";
+import {
+  canEditHandover,
+  canReadPrivateData,
+  canRequestHandover,
+  hasCaseDetails,
+} from "@/utils/assignments";
 
 function ReadOnlyCaseDetails({ caseDetails }) {
   const { t } = useTranslation();
@@ -61,16 +66,16 @@ function CaseDetails({ job, appBar }) {
   }
 
   const isEmpty = query.currentData !== undefined && !hasCaseDetails(query.currentData);
-  const canRequest = job.role === "assignee" && isEmpty;
+  const hasFooter = isEmpty && canRequestHandover(job);
   return (
     <Screen>
       {appBar}
-      <ScrollContent onRefresh={query.refetch} hasBottomInset={!canRequest}>
+      <ScrollContent onRefresh={query.refetch} hasBottomInset={!hasFooter}>
         <QueryContent query={query} skeleton={<SkeletonList count={1} />}>
           {(caseDetails) => <ReadOnlyCaseDetails caseDetails={caseDetails} />}
         </QueryContent>
       </ScrollContent>
-      {canRequest ? <MessageOwnerFooter job={job} /> : null}
+      {hasFooter ? <MessageOwnerFooter job={job} /> : null}
     </Screen>
   );
 }

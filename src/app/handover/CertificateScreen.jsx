@@ -18,7 +18,7 @@ import CertificateStatusRow from "@/components/handover/CertificateStatusRow";
 import { useMutationRunner } from "@/hooks/useMutationRunner";
 import { useUpdateCertificateMutation } from "@/store/handoverApi";
 import { selectJobUploads } from "@/store/uploadsSlice";
-import { canEditHandover } from "@/utils/assignments";
+import { canEditHandover, canRequestHandover } from "@/utils/assignments";
 import { hasActiveAssignment } from "@/utils/jobStatus";
 
 function FiledSwitch({ job }) {
@@ -45,12 +45,12 @@ function CertificateOverview({ job, appBar }) {
   const uploads = useSelector((state) => selectJobUploads(state, job.id, "certificate"));
   const { certificateStatus } = job.assignment;
   const canEdit = canEditHandover(job);
-  const canRequest = job.role === "assignee" && certificateStatus === "missing";
+  const canRequestCertificate = certificateStatus === "missing" && canRequestHandover(job);
 
   return (
     <Screen>
       {appBar}
-      <ScrollContent hasBottomInset={!canEdit && !canRequest}>
+      <ScrollContent hasBottomInset={!canEdit && !canRequestCertificate}>
         <Card variant="list">
           <CertificateStatusRow status={certificateStatus} />
           <AppText className="py-3.5">
@@ -76,7 +76,7 @@ function CertificateOverview({ job, appBar }) {
           />
         </ActionFooter>
       ) : null}
-      {canRequest ? <MessageOwnerFooter job={job} /> : null}
+      {canRequestCertificate ? <MessageOwnerFooter job={job} /> : null}
     </Screen>
   );
 }

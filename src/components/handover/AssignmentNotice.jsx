@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import NoticeBanner from "@/components/common/NoticeBanner";
 import { useNow } from "@/contexts/CurrentTimeContext";
 import { useFormatters } from "@/hooks/useFormatters";
-import { getCounterpart, isAcknowledgementDue } from "@/utils/assignments";
+import { getCounterpart, hasAttended, isAcknowledgementDue } from "@/utils/assignments";
 
 const APPEARANCES = {
   rejected: { tone: "accent", icon: "alert-circle" },
@@ -13,9 +13,9 @@ const APPEARANCES = {
   unacknowledged: { tone: "info", icon: "hourglass" },
 };
 
-function getAssignmentStage(job, now) {
-  const { completionRejectionNote, checkedInAt, acknowledgedAt } = job.assignment;
-  if (completionRejectionNote) return "rejected";
+function getAttendanceStage(job, now) {
+  const { checkedInAt, acknowledgedAt } = job.assignment;
+  if (hasAttended(job.assignment)) return null;
   if (checkedInAt) return "checkedIn";
   if (acknowledgedAt) return "acknowledged";
   // The assignee's main button already asks for the acknowledgement.
@@ -23,18 +23,26 @@ function getAssignmentStage(job, now) {
   return isAcknowledgementDue(job, now) ? "overdue" : "unacknowledged";
 }
 
-/** The latest step of a job whose status is `assigned`. */
+/** The rejected claim and the attendance of a job whose status is `assigned`. */
 export default function AssignmentNotice({ job }) {
   const { t } = useTranslation();
   const { formatTime, formatUserName } = useFormatters();
-  const stage = getAssignmentStage(job, useNow());
+  const now = useNow();
   const { checkedInAt, completionRejectionNote } = job.assignment;
-
-  if (!stage) return null;
-  const message = t(`handover.notices.${job.role}.${stage}`, {
+  const stages = [completionRejectionNote && "rejected", getAttendanceStage(job, now)];
+  const values = {
     name: formatUserName(getCounterpart(job)),
     time: checkedInAt && formatTime(checkedInAt),
     note: completionRejectionNote,
-  });
-  return <NoticeBanner message={message} {...APPEARANCES[stage]} />;
+  };
+
+  return stages
+    .filter(Boolean)
+    .map((stage) => (
+      <NoticeBanner
+        key={stage}
+        message={t(`handover.notices.${job.role}.${stage}`, values)}
+        {...APPEARANCES[stage]}
+      />
+    ));
 }

@@ -189,3 +189,15 @@ test("shares only the public fields and the deep link", async () => {
     `Open in Yerime: yerime://jobs/${job.id}`,
   ]);
 });
+
+test("the owner still sees the attendance after rejecting an early claim", async () => {
+  const assignment = {
+    report: buildCompletionReport({ isEarly: true }),
+    completionRejectionNote: "The hearing is tomorrow.",
+  };
+
+  await renderJobDetail(buildGivenJob({ assignment }));
+
+  expect(await screen.findByText(/The hearing is tomorrow/)).toBeOnTheScreen();
+  expect(screen.getByText(/confirm.* attendance/)).toBeOnTheScreen();
+});

@@ -77,6 +77,13 @@ test("lets the assignee ask for missing details", async () => {
   await waitFor(() => expect(getCurrentRoute().name).toBe("Thread"));
 });
 
+test("offers no request for the details of a completed job", async () => {
+  await renderJobScreen(CaseDetailsScreen, buildTakenJob({ status: "completed" }));
+  await screen.findByRole("heading", { name: "No case details" });
+
+  expect(screen.queryByRole("button", { name: "Message your colleague" })).toBeNull();
+});
+
 test("is unavailable to an applicant", async () => {
   await renderJobScreen(CaseDetailsScreen, buildAppliedJob());
 
