@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { NativeModules } from "react-native";
+import { AppState, NativeModules } from "react-native";
 
 import MapScreen from "@/app/map/MapScreen";
 import { createMapView } from "@/services/device/createMapView";
@@ -120,6 +120,16 @@ describe("when loading fails", () => {
     await emitMapChange("DidFinishLoadingStyle");
 
     await emitMapChange("MapLoadingError");
+
+    expect(getNativeMapProps().styleURL).toBe(STYLE_URL);
+  });
+
+  test("tries the style again when the app returns to the foreground", async () => {
+    await renderMapbox();
+    await emitMapChange("MapLoadingError");
+
+    const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === "change");
+    await act(async () => listeners.forEach(([, listener]) => listener("active")));
 
     expect(getNativeMapProps().styleURL).toBe(STYLE_URL);
   });

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { useIsOffline } from "@/contexts/OfflineContext";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -17,7 +17,8 @@ function createFallbackStyle(color) {
 
 /**
  * Returns the style props of a Mapbox MapView. Markers appear only once a style has loaded, so a
- * style that fails is replaced by an inline one until the theme or the connectivity changes.
+ * style that fails is replaced by an inline one until the theme or the connectivity changes, or
+ * the app returns to the foreground.
  */
 export function useMapboxStyle() {
   const { colors, colorScheme } = useTheme();
@@ -43,6 +44,13 @@ export function useMapboxStyle() {
     const timeoutId = setTimeout(handleLoadingError, ANDROID_STYLE_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
   }, [failure, handleLoadingError]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") setFailure(null);
+    });
+    return () => subscription.remove();
+  }, []);
 
   return useMemo(() => {
     if (failure) return { styleJSON: createFallbackStyle(colors.surfaceMuted) };
