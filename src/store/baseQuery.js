@@ -48,7 +48,10 @@ export async function sendApiRequest(request, queryApi) {
     ...request.headers,
   };
   try {
-    return toQueryResult(await services.httpClient.request({ signal, ...request, headers }));
+    const response = await services.httpClient.request({ signal, ...request, headers });
+    const result = toQueryResult(response);
+    if (result.error) queryApi.dispatch(connectionCheckRequested());
+    return result;
   } catch (axiosError) {
     const error = toRequestError(axiosError);
     if (!signal.aborted) reportFailure(error, token, queryApi);

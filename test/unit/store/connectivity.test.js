@@ -50,6 +50,18 @@ test.each(["<html>Maintenance</html>", '{"items":[{"id"', ""])(
   },
 );
 
+test("the app goes offline when a captive portal answers every request", async () => {
+  const { store, services } = await startTestStore();
+  await flushPromises();
+  jest.spyOn(services.httpClient, "request").mockResolvedValue({ status: 200, data: "<html>" });
+  jest.spyOn(services.httpClient, "get").mockResolvedValue({ status: 200, data: "<html>" });
+
+  await sendRequest(store);
+  await flushPromises();
+
+  expect(selectIsOnline(store.getState())).toBe(false);
+});
+
 test.each([
   ["is unreachable", throwNetworkError],
   ["is down behind its proxy", () => throwHttpError(502, "<html>")],
