@@ -17,10 +17,13 @@ export function getAlarmTime({ startAt }, minutesBefore) {
   return subMinutes(new Date(startAt), minutesBefore);
 }
 
+export function canHaveAlarms({ state, status }) {
+  return state === "active" && status !== "completed";
+}
+
 /** Returns whether an alarm `minutesBefore` the start of `item` has yet to ring. */
 export function isAlarmPending(item, minutesBefore, now) {
-  const isOutstanding = item.state === "active" && item.status !== "completed";
-  return isOutstanding && minutesBefore !== null && getAlarmTime(item, minutesBefore) > now;
+  return canHaveAlarms(item) && minutesBefore !== null && getAlarmTime(item, minutesBefore) > now;
 }
 
 /** Returns "30 minutes", "2 hours" or, where units are mixed, the shorter "1 h 30 min". */

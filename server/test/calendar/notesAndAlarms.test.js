@@ -3,6 +3,7 @@ import {
   buildJobInput,
   createAssignedJob,
   createCancelledJob,
+  createCompletedJob,
   createOpenJob,
   getTimeInHours,
 } from "../support/jobFactories.js";
@@ -99,6 +100,14 @@ describe("alarms", () => {
 
   test("refuses a cancelled job", async () => {
     const { owner, job } = await createCancelledJob();
+
+    const response = await postAlarm(owner, job);
+
+    expect(response.body.code).toBe("job_status_conflict");
+  });
+
+  test("refuses a job that was completed before its start", async () => {
+    const { owner, job } = await createCompletedJob();
 
     const response = await postAlarm(owner, job);
 

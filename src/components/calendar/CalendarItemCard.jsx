@@ -8,15 +8,18 @@ import Badge from "@/components/common/Badge";
 import Card from "@/components/common/Card";
 import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { getCalendarAppearance } from "@/styles/calendarAppearance";
+import { canHaveAlarms } from "@/utils/alarmSchedule";
 import { getTimeKey } from "@/utils/turkeyTime";
 
 const TABULAR_DIGITS = { fontVariant: ["tabular-nums"] };
 
-function listDetails({ state, status, alarms, notes }, t) {
-  const isActive = state === "active";
+function listDetails(item, t) {
+  const { state, status, alarms, notes } = item;
   return [
-    isActive && status === "open" && t("calendar.item.notAssigned"),
-    isActive && alarms.length > 0 && t("calendar.alarms.count", { count: alarms.length }),
+    state === "active" && status === "open" && t("calendar.item.notAssigned"),
+    canHaveAlarms(item) &&
+      alarms.length > 0 &&
+      t("calendar.alarms.count", { count: alarms.length }),
     notes.length > 0 && t("calendar.notes.count", { count: notes.length }),
   ].filter(Boolean);
 }

@@ -36,8 +36,8 @@ export function createNote(pool, target, { text, idempotencyKey }) {
 
 export function createAlarm(pool, target, { minutesBefore }) {
   return runInTransaction(pool, async (client) => {
-    const { state, startAt, alarms } = await lockCalendarItem(client, target);
-    if (state !== "active") throw new ApiError("job_status_conflict");
+    const { state, status, startAt, alarms } = await lockCalendarItem(client, target);
+    if (state !== "active" || status === "completed") throw new ApiError("job_status_conflict");
     if (subMinutes(startAt, minutesBefore) <= target.now) throw new ApiError("alarm_in_past");
     if (alarms.some((alarm) => alarm.minutesBefore === minutesBefore)) {
       throw new ApiError("alarm_duplicate");
