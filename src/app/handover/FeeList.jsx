@@ -29,6 +29,8 @@ export default function FeeList({ direction, summaryQuery }) {
   const fees = usePagedItems(query);
   const rows = useMemo(() => fees && groupFeesByMonth(fees), [fees]);
   const selectedFee = fees?.find(({ assignmentId }) => assignmentId === selectedId);
+  // Otherwise the sheet of a fee that has left the list would reopen when its page loads again.
+  if (selectedId && !selectedFee) setSelectedId(null);
 
   function handleEmptyAction() {
     if (direction === "payable") navigation.navigate("JobForm");
