@@ -8,7 +8,7 @@ import { addMessageListeners } from "@/store/messageListeners";
 import { addNotificationListeners } from "@/store/notificationListeners";
 import { addOfflineJobListeners } from "@/store/offlineJobListeners";
 import { addOutboxListeners } from "@/store/outboxListeners";
-import { addPageTruncationListeners } from "@/store/pageTruncation";
+import { addPageTruncationListeners } from "@/store/pageTruncationListeners";
 import { addPrivateDataListeners } from "@/store/privateDataListeners";
 import { addPushListeners } from "@/store/pushListeners";
 import { addPushTokenListeners } from "@/store/pushTokenListeners";

@@ -30,7 +30,7 @@ function isOnlineFetchFailure(action, state) {
   );
 }
 
-/** A new job has no alarm until a fetch succeeds, and no screen shows that a fetch has failed. */
+/** A new job has no alarm until a fetch succeeds, and the stored copy hides a failure. */
 async function retryFetch(action, listenerApi) {
   const hasRestarted = await listenerApi.condition(listUpcomingJobs.matchPending, RETRY_DELAY_MS);
   if (!hasRestarted) refetchUpcomingJobs(action, listenerApi);

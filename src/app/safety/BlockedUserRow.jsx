@@ -11,12 +11,12 @@ import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 /** A narrow window puts the button under the name, which is never truncated. */
 function BlockedUserRow({ user }) {
   const { formatBarName } = useFormatters();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
-    <View className={`flex-row gap-3 py-3 ${isNarrow ? "items-start" : "items-center"}`}>
+    <View className={`flex-row gap-3 py-3 ${isNarrowWindow ? "items-start" : "items-center"}`}>
       <InitialsAvatar user={user} />
-      <View className={`flex-1 gap-2 ${isNarrow ? "" : "flex-row items-center"}`}>
+      <View className={`flex-1 gap-2 ${isNarrowWindow ? "" : "flex-row items-center"}`}>
         <View className="shrink grow">
           <UserName user={user} />
           <AppText variant="caption">{formatBarName(user)}</AppText>

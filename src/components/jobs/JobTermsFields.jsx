@@ -1,8 +1,8 @@
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import FieldRow from "@/components/common/FieldRow";
 import TextField from "@/components/common/TextField";
+import { useFocusOrder } from "@/hooks/useFocusOrder";
 import { useFormatters } from "@/hooks/useFormatters";
 import { bindField } from "@/utils/bindField";
 import { parseFee } from "@/utils/feeParser";
@@ -11,7 +11,7 @@ import { parseFee } from "@/utils/feeParser";
 export default function JobTermsFields({ formik }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
-  const feeInputRef = useRef(null);
+  const getFocusProps = useFocusOrder();
 
   /** Rewrites the fee in the standard format, which shows how its separators were read. */
   function handleFeeBlur() {
@@ -24,17 +24,15 @@ export default function JobTermsFields({ formik }) {
     <FieldRow>
       <TextField
         {...bindField(formik, "duration")}
+        {...getFocusProps("duration", "fee")}
         label={t("jobs.form.duration")}
         suffix={t("jobs.form.minutesUnit")}
         inputMode="numeric"
-        returnKeyType="next"
-        submitBehavior="submit"
         selectTextOnFocus
-        onSubmitEditing={() => feeInputRef.current.focus()}
       />
       <TextField
         {...bindField(formik, "fee")}
-        ref={feeInputRef}
+        {...getFocusProps("fee")}
         label={t("jobs.form.fee")}
         suffix="₺"
         inputMode="decimal"

@@ -6,7 +6,7 @@ import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 
 /** The button inside the venue field. With `isCompact`, it shows only its icon. */
 export default function PickVenueButton({ label, isCompact, onPress }) {
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <Pressable
@@ -16,7 +16,7 @@ export default function PickVenueButton({ label, isCompact, onPress }) {
       className="-mr-3.5 min-h-11 flex-row items-center gap-1.5 px-3.5 active:opacity-60"
     >
       <Icon name="map-outline" size={18} />
-      {isCompact || isNarrow ? null : <AppText variant="label">{label}</AppText>}
+      {isCompact || isNarrowWindow ? null : <AppText variant="label">{label}</AppText>}
     </Pressable>
   );
 }

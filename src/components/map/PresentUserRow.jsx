@@ -13,12 +13,12 @@ import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 function ContactButton({ user, isLocked, ...buttonProps }) {
   const { t } = useTranslation();
   const { formatUserName } = useFormatters();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const icon = isLocked ? "lock-closed" : "chatbubble";
   const name = formatUserName(user);
   const label = t(isLocked ? "map.venue.contactLocked" : "map.venue.contactUser", { name });
 
-  if (isNarrow) {
+  if (isNarrowWindow) {
     return (
       <View>
         <IconButton variant="primary" icon="chatbubble" label={label} {...buttonProps} />

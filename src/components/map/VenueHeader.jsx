@@ -10,7 +10,7 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { getDistanceMeters } from "@/utils/geography";
 
 // A longer name is set smaller instead of truncated: official names differ only at their end.
-const MAX_TITLE_LENGTH = 40;
+const MAX_LARGE_NAME_LENGTH = 40;
 
 function VenueFacts({ venue, position, onOpenJobs }) {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export default function VenueHeader({ venue, position, onOpenJobs, onClose }) {
       <View className="flex-row items-center justify-between gap-2">
         {venue ? (
           <AppText
-            variant={venue.name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+            variant={venue.name.length > MAX_LARGE_NAME_LENGTH ? "heading" : "title"}
             role="heading"
             className="flex-1"
           >

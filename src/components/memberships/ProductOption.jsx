@@ -14,7 +14,7 @@ import { ENTITLEMENT_APPEARANCE } from "@/styles/entitlementAppearance";
 export default function ProductOption({ entitlement, activeUntil, isSelected, onPress, disabled }) {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const name = t(`memberships.products.${entitlement}.name`);
   const description = activeUntil
     ? t("memberships.status.until", { date: formatFullDate(activeUntil) })
@@ -28,7 +28,7 @@ export default function ProductOption({ entitlement, activeUntil, isSelected, on
       disabled={disabled}
       className="flex-row items-center gap-3"
     >
-      {isNarrow ? null : <IconTile {...ENTITLEMENT_APPEARANCE[entitlement]} />}
+      {isNarrowWindow ? null : <IconTile {...ENTITLEMENT_APPEARANCE[entitlement]} />}
       <View className="flex-1">
         <AppText weight="semibold">{name}</AppText>
         <AppText variant="caption">{description}</AppText>

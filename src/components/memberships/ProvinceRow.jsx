@@ -18,10 +18,10 @@ function describeFilters({ districts, types }, t) {
 
 function FilterButton({ city, ...buttonProps }) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const label = t("memberships.filter.actionFor", { city });
 
-  if (isNarrow) {
+  if (isNarrowWindow) {
     return <IconButton variant="filled" icon="options-outline" label={label} {...buttonProps} />;
   }
   return (

@@ -12,7 +12,7 @@ import { formatPrice, getMonthlyPrice } from "@/utils/prices";
 export default function TermOption({ product, savingPercent, ...cardProps }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const term = t("memberships.paywall.term", { count: product.termMonths });
   const price = formatPrice(product, formatters);
   const monthlyPrice = t("memberships.paywall.monthlyPrice", {
@@ -24,7 +24,7 @@ export default function TermOption({ product, savingPercent, ...cardProps }) {
       <Badge label={t("memberships.paywall.saving", { percent: savingPercent })} tone="success" />
     ) : null;
 
-  if (isNarrow) {
+  if (isNarrowWindow) {
     return (
       <SelectableCard label={label} className="w-full" {...cardProps}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -1,16 +1,16 @@
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import AppText from "@/components/common/AppText";
 import SectionHeader from "@/components/common/SectionHeader";
 import TextField from "@/components/common/TextField";
 import { PROFILE_INPUT_LIMITS } from "@/generated/fieldLimits";
+import { useFocusOrder } from "@/hooks/useFocusOrder";
 import { bindField } from "@/utils/bindField";
 
 /** The optional profile fields for the authorisation certificate and for being paid. */
 export default function OfficeFields({ formik }) {
   const { t } = useTranslation();
-  const taxNumberRef = useRef(null);
+  const getFocusProps = useFocusOrder();
 
   return (
     <>
@@ -30,16 +30,14 @@ export default function OfficeFields({ formik }) {
         label={t("profile.fields.taxOffice")}
         isOptional
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => taxNumberRef.current.focus()}
+        {...getFocusProps("taxOffice", "taxNumber")}
         {...bindField(formik, "taxOffice")}
       />
       <TextField
-        ref={taxNumberRef}
         label={t("profile.fields.taxNumber")}
         isOptional
         inputMode="numeric"
+        {...getFocusProps("taxNumber")}
         {...bindField(formik, "taxNumber")}
       />
 

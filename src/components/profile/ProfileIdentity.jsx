@@ -7,13 +7,13 @@ import UserName from "@/components/common/UserName";
 import { useFormatters } from "@/hooks/useFormatters";
 
 // A longer name is set smaller instead of truncated.
-const MAX_TITLE_LENGTH = 28;
+const MAX_LARGE_NAME_LENGTH = 28;
 
 /** @param {{ user: import("@/generated/api").components["schemas"]["UserProfile"] }} props */
 export default function ProfileIdentity({ user }) {
   const { t } = useTranslation();
   const { formatBarName, formatUserName } = useFormatters();
-  const isNameLong = formatUserName(user).length > MAX_TITLE_LENGTH;
+  const isNameLong = formatUserName(user).length > MAX_LARGE_NAME_LENGTH;
 
   return (
     <View className="flex-row items-center gap-3 py-1">
