@@ -1,5 +1,6 @@
 import { hasActiveAssignment } from "@/utils/jobStatus";
 import { addDaysToKey, combineDateAndTime, getDateKey } from "@/utils/turkeyTime";
+import { isDeletedUser } from "@/utils/userFormatters";
 
 const ACKNOWLEDGEMENT_DUE_TIME = "18:00";
 
@@ -20,7 +21,7 @@ export function canEditHandover({ role, status }) {
 
 /** Whether the user may ask the owner for the case details or the certificate of `job`. */
 export function canRequestHandover({ role, status, owner }) {
-  return role === "assignee" && status !== "completed" && !owner.deleted;
+  return role === "assignee" && status !== "completed" && !isDeletedUser(owner);
 }
 
 /** Whether the assignee has claimed done at or after the job's start. */
